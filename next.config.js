@@ -1,0 +1,29 @@
+module.exports = {
+  output: 'export',
+  agentRules: false,
+  devIndicators: false,
+  images: {disableStaticImages: true},
+  outputFileTracingRoot: __dirname,
+  // These hold worklets, which the Babel plugin has to see.
+  transpilePackages: [
+    '@shopify/react-native-skia',
+    'react-native-gesture-handler',
+    'react-native-reanimated',
+    'react-native-worklets',
+  ],
+  webpack: (config, {dev, webpack}) => {
+    const {resolve, module, plugins} = config;
+    resolve.alias['react-native$'] = 'react-native-web';
+    resolve.extensions.unshift('.web.js');
+    resolve.fallback = {...resolve.fallback, fs: false, path: false};
+    module.rules.push({
+      test: /\.(ttf|wasm|png)$/,
+      type: 'asset/resource',
+      generator: {filename: 'static/media/[name].[hash:8][ext]'},
+    });
+    plugins.push(
+      new webpack.DefinePlugin({__DEV__: dev, global: 'globalThis'}),
+    );
+    return config;
+  },
+};

@@ -1,0 +1,5 @@
+import NextApp from 'next/app';
+
+import './page.css';
+
+export default NextApp;

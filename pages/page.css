@@ -1,0 +1,40 @@
+/* Each face has its PostScript name, which is how iOS finds it. */
+@font-face {
+  font-family: Inter-Regular;
+  src: url('~@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('~@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+}
+
+@font-face {
+  font-family: JetBrainsMono-Regular;
+  src: url('~@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf');
+}
+
+/* The page itself never zooms, scrolls or swipes back. */
+html,
+body {
+  position: fixed;
+  inset: 0;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  color-scheme: light dark;
+  background: light-dark(#ecf0f1, #1c2326);
+  -webkit-user-select: none;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+  -webkit-touch-callout: none;
+}
+
+:where(*) {
+  touch-action: pan-x pan-y;
+}
+
+#__next {
+  display: flex;
+  height: 100%;
+}
