@@ -1,0 +1,168 @@
+import path from 'path';
+
+import {launchChromium} from '../../scripts/chromium';
+import {serveFolder} from '../../scripts/static-site';
+import {readPng} from './bitmaps';
+import {readArtwork, writeStored} from './browser-storage';
+import {createHands} from './hands';
+
+export const LANDSCAPE = {width: 1180, height: 820};
+export const PORTRAIT = {width: 820, height: 1180};
+export const SPLIT_VIEW = {width: 320, height: 820};
+
+const WAIT_MS = 30000;
+
+export const pause = (ms) =>
+  new Promise((resolve) => {
+    setTimeout(resolve, ms);
+  });
+
+/** Repeats a check until it passes. */
+export const eventually = async (check) => {
+  const deadline = Date.now() + WAIT_MS;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await pause(50);
+    }
+  }
+};
+
+/** The app in one tab, handled by the names that a person would see. */
+export const driveApp = async (page, url) => {
+  page.setDefaultTimeout(WAIT_MS);
+  const cdp = await page.context().newCDPSession(page);
+  const shown = (locator) =>
+    locator
+      .and(page.locator(':not([inert] *, [aria-hidden="true"] *)'))
+      .filter({visible: true});
+  const control = (name) =>
+    shown(page.getByLabel(name, {exact: true})).and(
+      page.locator(':not([role="dialog"])'),
+    );
+  const frames = () =>
+    page.evaluate(
+      () =>
+        new Promise((resolve) => {
+          requestAnimationFrame(() =>
+            requestAnimationFrame(() => requestAnimationFrame(resolve)),
+          );
+        }),
+    );
+
+  const app = {
+    page,
+    cdp,
+    url,
+    control,
+    frames,
+    hands: createHands(cdp),
+    text: (text) =>
+      shown(page.getByText(text, {exact: typeof text === 'string'})),
+    press: async (...names) => {
+      for (const name of names) await control(name).tap();
+    },
+    type: async (name, text) => {
+      await control(name).fill(String(text));
+      await control(name).press('Enter');
+    },
+    isSelected: async (name) =>
+      (await control(name).getAttribute('aria-pressed')) === 'true',
+    isDisabled: (name) => control(name).isDisabled(),
+    restart: async () => {
+      await page.goto(url);
+      await control('New').waitFor();
+    },
+    open: async (name) => {
+      await app.press(name);
+      await app.editorReady();
+    },
+    editorReady: async () => {
+      await control('Fit to screen').getByText('×').waitFor();
+      await frames();
+    },
+    /** Leaves the editor, and gives what was stored. */
+    leave: async (name) => {
+      await app.press('Back');
+      await control('Canvas').waitFor({state: 'detached'});
+      return readArtwork(page, name);
+    },
+    menuOf: (name) => control(name).click({button: 'right'}),
+    /** The screen, or one control, as a bitmap of device pixels. */
+    look: async (name) => {
+      await frames();
+      return readPng(await (name ? control(name) : page).screenshot());
+    },
+  };
+  return app;
+};
+
+/** Serves the built site to a browser, where `launch` starts fresh installs. */
+export const startBrowser = async (args) => {
+  const browser = await launchChromium(args);
+  const {server, url} = await serveFolder(path.join(__dirname, '../../out'), 0);
+  const problems = [];
+
+  const launch = async ({
+    stored,
+    prepare,
+    size = LANDSCAPE,
+    density = 2,
+    start = true,
+    ...options
+  } = {}) => {
+    const context = await browser.newContext({
+      viewport: size,
+      deviceScaleFactor: density,
+      hasTouch: true,
+      locale: 'en-US',
+      ...options,
+    });
+    context.on('weberror', (error) => problems.push(error.error().stack));
+    context.on('request', (request) => {
+      if (
+        !/^(data|blob):/.test(request.url()) &&
+        !request.url().startsWith(url)
+      ) {
+        problems.push(`Asked for ${request.url()}`);
+      }
+    });
+    const page = await context.newPage();
+    if (stored) {
+      await page.goto(`${url}404.html`);
+      await writeStored(page, stored);
+    }
+    await prepare?.(page);
+    const app = await driveApp(page, url);
+    if (start) await app.restart();
+    return app;
+  };
+
+  return {
+    browser,
+    launch,
+    problems,
+    closeAll: () =>
+      Promise.all(browser.contexts().map((context) => context.close())),
+    stop: async () => {
+      await browser.close();
+      server.close();
+    },
+  };
+};
+
+/** Gives a test file its `launch`. Any page error or outside request fails a test. */
+export const withBrowser = () => {
+  let running;
+  beforeAll(async () => {
+    running = await startBrowser();
+  });
+  afterEach(async () => {
+    await running.closeAll();
+    expect(running.problems.splice(0)).toEqual([]);
+  });
+  afterAll(() => running.stop());
+  return (options) => running.launch(options);
+};

@@ -1,0 +1,45 @@
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+} from '@shopify/react-native-skia';
+
+import {bytesOf} from '../pixels/bitmap';
+
+/** Skia's default is linear, which blurs cells. Turn `antiAlias` off too. */
+export const NEAREST = {filter: FilterMode.Nearest, mipmap: MipmapMode.None};
+
+export const straightRgba = (width, height) => ({
+  width,
+  height,
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Unpremul,
+});
+
+/**
+ * A Skia image of the bitmap as it is now, which the caller disposes.
+ * The bitmap must own its whole buffer: on iOS, Skia ignores a view's offset.
+ */
+export const imageOf = (bitmap) => {
+  const {width, height} = bitmap;
+  const data = Skia.Data.fromBytes(bytesOf(bitmap));
+  const image = Skia.Image.MakeImage(
+    straightRgba(width, height),
+    data,
+    width * 4,
+  );
+  data.dispose();
+  return image;
+};
+
+const DISPOSE_DELAY_MS = 500;
+
+/** A disposed image throws when drawn, and the UI thread may still draw it. */
+export const disposeLate = (images) => {
+  setTimeout(
+    () => images.forEach((image) => image.dispose()),
+    DISPOSE_DELAY_MS,
+  );
+};

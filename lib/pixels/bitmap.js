@@ -1,0 +1,84 @@
+/*
+ * A bitmap is {width, height, pixels}. Pixels are a Uint32Array over straight
+ * (not premultiplied) R, G, B, A bytes, so a cell reads as 0xAABBGGRR.
+ * Every cell with alpha 0 is CLEAR, or fills would stop at unseen borders.
+ */
+
+export const CLEAR = 0;
+
+export const packColor = ({r, g, b, a}) =>
+  a === 0 ? CLEAR : ((a << 24) | (b << 16) | (g << 8) | r) >>> 0;
+
+export const unpackColor = (color) => ({
+  r: color & 255,
+  g: (color >>> 8) & 255,
+  b: (color >>> 16) & 255,
+  a: color >>> 24,
+});
+
+export const createBitmap = (width, height, color = CLEAR) => ({
+  width,
+  height,
+  pixels: new Uint32Array(width * height).fill(color),
+});
+
+export const copyBitmap = ({width, height, pixels}) => ({
+  width,
+  height,
+  pixels: pixels.slice(),
+});
+
+export const bytesOf = ({pixels}) =>
+  new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
+
+/** Copies the bytes, so the bitmap owns the whole of its buffer. */
+export const bitmapFromBytes = (width, height, bytes) => ({
+  width,
+  height,
+  pixels: new Uint32Array(new Uint8Array(bytes).buffer),
+});
+
+/** Keeps the top left, and crops or pads with clear cells. */
+export const resizeBitmap = (source, width, height) => {
+  const resized = createBitmap(width, height);
+  const columns = Math.min(width, source.width);
+  for (let y = 0; y < Math.min(height, source.height); y++) {
+    const start = y * source.width;
+    resized.pixels.set(
+      source.pixels.subarray(start, start + columns),
+      y * width,
+    );
+  }
+  return resized;
+};
+
+/** Scales by nearest neighbour, which is exact at whole multiples. */
+export const scaleNearest = (source, width, height) => {
+  const pixels = new Uint32Array(width * height);
+  const edge = (cell, from, to) => Math.round((cell * to) / from);
+  for (let y = 0; y < source.height; y++) {
+    const top = edge(y, source.height, height);
+    const bottom = edge(y + 1, source.height, height);
+    if (bottom > top) {
+      const row = top * width;
+      let left = 0;
+      for (let x = 0; x < source.width; x++) {
+        const right = edge(x + 1, source.width, width);
+        pixels.fill(
+          source.pixels[y * source.width + x],
+          row + left,
+          row + right,
+        );
+        left = right;
+      }
+      for (let copy = top + 1; copy < bottom; copy++) {
+        pixels.copyWithin(copy * width, row, row + width);
+      }
+    }
+  }
+  return {width, height, pixels};
+};
+
+/** A cell's place in `pixels`, or -1 if it lies outside the bitmap. */
+export const indexOfCell = ({width, height}, x, y) =>
+  x >= 0 && y >= 0 && x < width && y < height ? y * width + x : -1;

@@ -1,0 +1,30 @@
+import {packColor, unpackColor} from './bitmap';
+
+/** The two greys of the checkerboard. */
+export const CHECKER_LEVELS = [255, 228];
+
+/** The bitmap laid over a checkerboard whose squares are whole cells. */
+export const onChecker = ({width, height, pixels}, square) => {
+  const flat = pixels.slice();
+  const grounds = CHECKER_LEVELS.map((level) =>
+    packColor({r: level, g: level, b: level, a: 255}),
+  );
+  for (let y = 0, index = 0; y < height; y++) {
+    const row = Math.floor(y / square);
+    for (let x = 0; x < width; x++, index++) {
+      const alpha = flat[index] >>> 24;
+      const parity = (row + x / square) & 1;
+      if (alpha === 0) {
+        flat[index] = grounds[parity];
+      } else if (alpha < 255) {
+        const {r, g, b} = unpackColor(flat[index]);
+        const mix = (level) =>
+          Math.round(
+            (level * alpha + CHECKER_LEVELS[parity] * (255 - alpha)) / 255,
+          );
+        flat[index] = packColor({r: mix(r), g: mix(g), b: mix(b), a: 255});
+      }
+    }
+  }
+  return {width, height, pixels: flat};
+};

@@ -1,0 +1,83 @@
+import tinycolor from 'tinycolor2';
+
+import {CLEAR, packColor, unpackColor} from '../pixels/bitmap';
+import {RECENT_COLOR_COUNT} from './limits';
+
+/*
+ * The current colour is {r, g, b, a, h, s, l}. It keeps both models, because a
+ * round trip through whole-number HSL changes most colours, and grey has no hue.
+ */
+
+export const HEX_HELP = 'Use 3, 6 or 8 hex digits';
+
+const BLACK = {r: 0, g: 0, b: 0, a: 255, h: 0, s: 0, l: 0};
+
+const opaque = ({r, g, b}) => tinycolor({r, g, b});
+
+const withRgb = (color, rgba) => {
+  const next = {...color, ...rgba};
+  const {h, s, l} = opaque(next).toHsl();
+  return {
+    ...next,
+    h: s === 0 ? color.h : Math.round(h),
+    s: l === 0 || l === 1 ? color.s : Math.round(s * 100),
+    l: Math.round(l * 100),
+  };
+};
+
+const withHsl = (color, hsl) => {
+  const next = {...color, ...hsl};
+  // As plain numbers, tinycolor would read 1 as 100%.
+  const {r, g, b} = tinycolor({
+    h: next.h,
+    s: `${next.s}%`,
+    l: `${next.l}%`,
+  }).toRgb();
+  return {...next, r, g, b};
+};
+
+// Choosing a colour after "Transparent" would otherwise seem to do nothing.
+const visible = (color) => (color.a === 0 ? {...color, a: 255} : color);
+
+export const withChannel = (color, channel, value) => {
+  if (channel === 'a') return {...color, a: value};
+  const convert = 'rgb'.includes(channel) ? withRgb : withHsl;
+  return convert(visible(color), {[channel]: value});
+};
+
+export const withCell = (color, cell) =>
+  cell === CLEAR ? {...color, a: 0} : withRgb(color, unpackColor(cell));
+
+export const colorOfCell = (cell) => withCell(BLACK, cell);
+
+/** The colour after typing that hex, or null if the text is not one. */
+export const withHex = (color, text) => {
+  const [, digits] =
+    /^#?([\da-f]{3}|[\da-f]{6}|[\da-f]{8})$/i.exec(text.trim()) ?? [];
+  if (!digits) return null;
+  const {a, ...rgb} = tinycolor(`#${digits}`).toRgb();
+  return withRgb(
+    visible(color),
+    digits.length === 8 ? {...rgb, a: Math.round(a * 255)} : rgb,
+  );
+};
+
+export const hexOf = (color) => opaque(color).toHexString().toUpperCase();
+
+export const cssOf = ({r, g, b, a}) =>
+  `rgba(${r}, ${g}, ${b}, ${(a / 255).toFixed(3)})`;
+
+/** The colour as it looks over white, with no transparency. */
+export const solidOf = (color) =>
+  tinycolor.mix('#ffffff', opaque(color), (100 * color.a) / 255).toHexString();
+
+export const mostReadable = (color, inks) =>
+  tinycolor.mostReadable(solidOf(color), inks).toHexString();
+
+/** The recent row after painting with a colour: the same array if unchanged. */
+export const withRecent = (recent, color) => {
+  const cell = packColor(color);
+  return cell === CLEAR || recent.includes(cell)
+    ? recent
+    : [cell, ...recent].slice(0, RECENT_COLOR_COUNT);
+};

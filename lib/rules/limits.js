@@ -1,0 +1,7 @@
+export const MIN_SIDE = 8;
+export const MAX_SIDE = 128;
+export const DEFAULT_SIDE = 32;
+export const SIDE_PRESETS = [8, 16, 32, 64, 128];
+export const MAX_NAME_LENGTH = 40;
+export const RECENT_COLOR_COUNT = 16;
+export const EXPORT_SCALES = [1, 4, 8, 16];
