@@ -1,0 +1,39 @@
+const ARROWS = {ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1};
+
+export const selectedProps = (role, selected) => ({
+  [role === 'tab' ? 'aria-selected' : 'aria-pressed']: selected,
+});
+
+export const secondaryPressProps = (onPress) => ({
+  onLongPress: () => onPress(),
+  onContextMenu: (event) => {
+    event.preventDefault();
+    // A held finger raises this too, on top of the long press.
+    if (event.nativeEvent.pointerType !== 'touch') onPress();
+  },
+});
+
+export const adjustableProps = (nudge) => ({
+  role: 'slider',
+  tabIndex: 0,
+  onKeyDown: ({key}) => key in ARROWS && nudge(ARROWS[key]),
+});
+
+export const coveredProps = (covered) => ({
+  'aria-hidden': covered,
+  inert: covered,
+});
+
+const takeFocus = (element) => {
+  if (element && !element.contains(document.activeElement)) element.focus();
+};
+
+export const dismissProps = (dismiss) => ({
+  ref: takeFocus,
+  tabIndex: -1,
+  onKeyUp: ({key}) => key === 'Escape' && dismiss(),
+});
+
+export const gradientStyle = (gradient) => ({backgroundImage: gradient});
+
+export const draggableStyle = {touchAction: 'none', cursor: 'grab'};

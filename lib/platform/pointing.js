@@ -1,0 +1,48 @@
+import {useMemo} from 'react';
+import {
+  PointerType,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+
+const KINDS = {[PointerType.STYLUS]: 'pencil', [PointerType.MOUSE]: 'mouse'};
+
+/** Relies on the patch that reports each landing touch with its own type. */
+export const kindOfTouch = ({pointerType}) => {
+  'worklet';
+
+  return KINDS[pointerType] ?? 'finger';
+};
+
+/**
+ * Adds a trackpad's scroll and pinch to the canvas's gesture. Fingers set off
+ * these recognisers too, but the rules ignore them while any touch is down.
+ */
+export const useDeskInput = (touches, {feed}) => {
+  const configs = useMemo(
+    () => ({
+      pan: {
+        enableTrackpadTwoFingerGesture: true,
+        onUpdate: ({x, y, changeX, changeY}) => {
+          'worklet';
+
+          feed({type: 'glide', x, y, dx: changeX, dy: changeY});
+        },
+      },
+      pinch: {
+        onUpdate: ({focalX, focalY, scaleChange}) => {
+          'worklet';
+
+          feed({type: 'glide', x: focalX, y: focalY, factor: scaleChange});
+        },
+      },
+    }),
+    [feed],
+  );
+  return useSimultaneousGestures(
+    touches,
+    usePanGesture(configs.pan),
+    usePinchGesture(configs.pinch),
+  );
+};
