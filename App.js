@@ -1,0 +1,83 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import app from './app.json';
+import {EditorScreen} from './lib/editor';
+import {GalleryScreen, NewArtworkSheet} from './lib/gallery';
+import {decodePng, encodePng} from './lib/paint/png';
+import {disk} from './lib/platform/disk';
+import {createReporter} from './lib/store/diagnostics';
+import {createStore} from './lib/store/store';
+import ErrorBoundary from './lib/ui/ErrorBoundary';
+import SheetHost from './lib/ui/SheetHost';
+import StoreGate from './lib/ui/StoreGate';
+import TabBar from './lib/ui/TabBar';
+import {StoreContext} from './lib/ui/store-context';
+import {colors} from './lib/ui/theme';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const SHARED_SHEETS = {NewArtwork: NewArtworkSheet};
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: 'transparent'},
+};
+const TITLE = {formatter: () => app.displayName};
+const BARE = {headerShown: false};
+// Since iOS 26 a swipe anywhere goes back, which would take rightward strokes.
+const NO_SWIPE = {gestureEnabled: false, fullScreenGestureEnabled: false};
+
+const styles = {
+  root: {flex: 1, backgroundColor: colors.desk},
+};
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+const Tabs = () => (
+  <Tab.Navigator screenOptions={BARE} tabBar={renderTabBar}>
+    <Tab.Screen name="Gallery" component={GalleryScreen} />
+  </Tab.Navigator>
+);
+
+const makeStore = () =>
+  createStore({
+    disk,
+    png: {encode: encodePng, decode: decodePng},
+    reportEvent: createReporter(disk.records),
+  });
+
+const App = () => {
+  const [store] = useState(makeStore);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StoreContext.Provider value={store}>
+          <StoreGate>
+            <ErrorBoundary>
+              <SheetHost shared={SHARED_SHEETS}>
+                <NavigationContainer theme={THEME} documentTitle={TITLE}>
+                  <Stack.Navigator screenOptions={BARE}>
+                    <Stack.Screen name="Tabs" component={Tabs} />
+                    <Stack.Screen
+                      name="Editor"
+                      component={EditorScreen}
+                      options={NO_SWIPE}
+                    />
+                  </Stack.Navigator>
+                </NavigationContainer>
+              </SheetHost>
+            </ErrorBoundary>
+          </StoreGate>
+        </StoreContext.Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

@@ -1,0 +1,106 @@
+import {TOOLS} from '../../lib/editor/tools';
+import {BLUE, digest, paintBitmap, seeded} from '../support/bitmaps';
+import {createRig, stageOf} from '../support/canvas-rig';
+
+const SEQUENCES = 4000;
+const STEPS = 40;
+const KINDS = [
+  'finger',
+  'finger',
+  'finger',
+  'finger',
+  'finger',
+  'pencil',
+  'mouse',
+  'grab',
+];
+
+const start = paintBitmap(24, 16, (x, y) => ((x * y) % 5 ? 0 : BLUE));
+
+const play = (seed) => {
+  const random = seeded(seed);
+  const pick = (list) => list[Math.floor(random() * list.length)];
+  const density = pick([1, 2, 3]);
+  const rig = createRig({bitmap: start, density});
+  const anywhere = () => ({x: random() * 1300 - 60, y: random() * 900 - 40});
+  const id = () => Math.floor(random() * 4);
+  const near = (input) => {
+    const touch = pick(rig.state.touches);
+    const reach = pick([0, 4, 30, 600]);
+    return touch
+      ? {
+          ...input,
+          id: touch.id,
+          x: touch.x + (random() - 0.5) * reach,
+          y: touch.y + (random() - 0.5) * reach,
+        }
+      : {...input, id: id(), ...anywhere()};
+  };
+  const down = () =>
+    rig.down(id(), pick([anywhere(), {x: 590, y: 410}]), pick(KINDS));
+  const move = () => rig.send(near({type: 'move'}));
+  const up = () => rig.send(near({type: 'up'}));
+  const rare = [
+    () => rig.send(near({type: 'cancel'})),
+    () => rig.send({type: 'hold'}),
+    () => rig.send({type: 'fit'}),
+    () => rig.send({type: 'notch', ...anywhere(), factor: pick([0.8, 1.25])}),
+    () =>
+      rig.send({
+        type: 'glide',
+        ...anywhere(),
+        dx: 900 * random(),
+        factor: 2 * random(),
+      }),
+    () => rig.send({type: 'configure', options: {pencilOnly: random() < 0.3}}),
+    () =>
+      rig.send({
+        type: 'restage',
+        stage: stageOf({
+          density,
+          columns: 24,
+          rows: 16,
+          width: pick([320, 1180]),
+        }),
+      }),
+    () => rig.session.setTool(pick(Object.keys(TOOLS))),
+    () => rig.store.updateSettings({pixelPerfect: random() < 0.5}),
+    rig.session.undo,
+    rig.session.redo,
+  ];
+
+  const faults = [];
+  for (let step = 0; step < STEPS; step++) {
+    rig.wait(pick([0, 8, 60, 400]));
+    pick([down, down, move, move, move, up, up, pick(rare), pick(rare)])();
+    const {x, y, scale} = rig.state.view;
+    if (
+      ![x, y].every(Number.isFinite) ||
+      !(scale >= density && scale <= 64 * density)
+    ) {
+      faults.push('view out of range');
+    }
+  }
+  while (rig.state.touches.length > 0)
+    rig.send(near({type: pick(['up', 'cancel'])}));
+  rig.send({type: 'rest'});
+
+  const count = (type) => rig.heard.filter((each) => each === type).length;
+  if (rig.state.gesture || count('busy') !== count('idle'))
+    faults.push('not at rest');
+  if (!Object.values(rig.state.view).every(Number.isInteger))
+    faults.push('not settled');
+  const drew = rig.session.state().canUndo;
+  while (rig.session.state().canUndo) rig.session.undo();
+  if (digest(rig.session.bitmap()) !== digest(start))
+    faults.push('undo left paint');
+  return {seed, faults, drew};
+};
+
+test(`${SEQUENCES} random touch sequences return to rest, stay in range and undo whole`, () => {
+  const results = Array.from({length: SEQUENCES}, (_, seed) => play(seed));
+  expect(results.filter(({faults}) => faults.length > 0)).toEqual([]);
+  expect(results.filter(({drew}) => drew).length).toBeGreaterThan(
+    SEQUENCES / 4,
+  );
+});

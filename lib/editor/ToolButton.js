@@ -1,0 +1,40 @@
+import PropTypes from 'prop-types';
+import {View} from 'react-native';
+
+import {mostReadable, solidOf} from '../rules/color';
+import Button from '../ui/Button';
+import SlotArt from '../ui/SlotArt';
+import {INKS, TOUCH_TARGET, layout, raised} from '../ui/theme';
+
+const ICON_SIZE = 32;
+
+const styles = {
+  button: {...raised, ...layout.centered, flexGrow: 1, height: TOUCH_TARGET},
+  roomy: {flexGrow: 0, width: 56},
+  mark: {position: 'absolute', left: 6, right: 6, bottom: 2, height: 2},
+};
+
+/** A toolbar button with a skinnable icon. The active tool `wears` a colour. */
+const ToolButton = ({slot, compact, wears, ...rest}) => {
+  const ink = wears && mostReadable(wears, Object.values(INKS));
+  return (
+    <Button
+      style={[
+        styles.button,
+        !compact && styles.roomy,
+        wears && {backgroundColor: solidOf(wears)},
+      ]}
+      {...rest}>
+      <SlotArt slotKey={`tool.${slot}`} ink={ink} width={ICON_SIZE} />
+      {wears && <View style={[styles.mark, {backgroundColor: ink}]} />}
+    </Button>
+  );
+};
+
+ToolButton.propTypes = {
+  slot: PropTypes.string.isRequired,
+  compact: PropTypes.bool.isRequired,
+  wears: PropTypes.object,
+};
+
+export default ToolButton;

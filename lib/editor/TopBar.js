@@ -1,0 +1,75 @@
+import PropTypes from 'prop-types';
+import {memo} from 'react';
+import {Text, View} from 'react-native';
+
+import Chip from '../ui/Chip';
+import Plate from '../ui/Plate';
+import {useAnnounce} from '../ui/sheets';
+import {useStored} from '../ui/store-context';
+import {layout, passThrough, type} from '../ui/theme';
+import {useUpdateSettings} from '../ui/use-attempt';
+
+const SWITCHES = [
+  {name: 'Grid', glyph: 'grid', setting: 'gridVisible'},
+  {name: 'Preview', glyph: 'eye', setting: 'previewVisible'},
+  {name: 'Pixel perfect', glyph: 'steps', setting: 'pixelPerfect'},
+  {name: 'Pencil only', glyph: 'stylus', setting: 'pencilOnly'},
+];
+
+const styles = {
+  bar: {...layout.row},
+  title: {flex: 1, flexDirection: 'row', pointerEvents: 'none'},
+  tight: {gap: 6},
+};
+
+const TopBar = ({name, compact, labelled, onBack, onMenu}) => {
+  const settings = useStored((store) => store.settings());
+  const updateSettings = useUpdateSettings();
+  const announce = useAnnounce();
+  const toggle = (each) => {
+    const on = !settings[each.setting];
+    updateSettings({[each.setting]: on});
+    // With no room for its name, a switch says what it did.
+    if (!labelled) announce(`${each.name} is ${on ? 'on' : 'off'}`);
+  };
+  return (
+    <View style={[styles.bar, passThrough, compact && styles.tight]}>
+      <Chip name="Back" glyph="left" onPress={onBack} />
+      <View style={styles.title}>
+        {!compact && (
+          <Plate>
+            <Text
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={type.strong}>
+              {name}
+            </Text>
+          </Plate>
+        )}
+      </View>
+      {SWITCHES.map((each) => (
+        <Chip
+          key={each.name}
+          small
+          name={each.name}
+          glyph={each.glyph}
+          label={labelled ? each.name : null}
+          selected={settings[each.setting]}
+          onPress={() => toggle(each)}
+        />
+      ))}
+      <Chip name="Menu" glyph="menu" onPress={onMenu} />
+    </View>
+  );
+};
+
+TopBar.propTypes = {
+  name: PropTypes.string.isRequired,
+  compact: PropTypes.bool.isRequired,
+  labelled: PropTypes.bool.isRequired,
+  onBack: PropTypes.func.isRequired,
+  onMenu: PropTypes.func.isRequired,
+};
+
+export default memo(TopBar);

@@ -1,0 +1,4 @@
+import {useSyncExternalStore} from 'react';
+
+export const useSessionState = (session, field) =>
+  useSyncExternalStore(session.subscribe, () => session.state()[field]);

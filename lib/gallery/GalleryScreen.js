@@ -1,0 +1,65 @@
+import PropTypes from 'prop-types';
+import {useCallback} from 'react';
+
+import ArtworkGrid from '../ui/ArtworkGrid';
+import Chip from '../ui/Chip';
+import EmptyState from '../ui/EmptyState';
+import Screen from '../ui/Screen';
+import {useAsk} from '../ui/sheets';
+import NewArtworkSheet from './NewArtworkSheet';
+import {useArtworkMenu} from './use-artwork-menu';
+
+const GalleryScreen = ({navigation}) => {
+  const ask = useAsk();
+  const openMenu = useArtworkMenu();
+  const open = useCallback(
+    ({id}) => navigation.navigate('Editor', {id}),
+    [navigation],
+  );
+  const startNew = async () => {
+    const id = await ask(NewArtworkSheet);
+    if (id) open({id});
+  };
+
+  return (
+    <Screen
+      title="Gallery"
+      background="bg.gallery"
+      actions={
+        <>
+          <Chip
+            name="Today's Artwork"
+            label="Today's Artwork"
+            glyph="sun"
+            onPress={() => navigation.navigate('Today')}
+          />
+          <Chip
+            name="New"
+            label="New"
+            glyph="plus"
+            tone="primary"
+            onPress={startNew}
+          />
+        </>
+      }>
+      {({width}) => (
+        <ArtworkGrid
+          width={width}
+          onPress={open}
+          onSecondaryPress={openMenu}
+          empty={
+            <EmptyState text="No drawings yet">
+              <Chip name="New drawing" tone="primary" onPress={startNew} />
+            </EmptyState>
+          }
+        />
+      )}
+    </Screen>
+  );
+};
+
+GalleryScreen.propTypes = {
+  navigation: PropTypes.object.isRequired,
+};
+
+export default GalleryScreen;

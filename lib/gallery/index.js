@@ -1,0 +1,2 @@
+export {default as GalleryScreen} from './GalleryScreen';
+export {default as NewArtworkSheet} from './NewArtworkSheet';

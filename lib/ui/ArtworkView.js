@@ -1,0 +1,17 @@
+import PropTypes from 'prop-types';
+
+import CrispArt from './CrispArt';
+import {useThumbnail} from './use-thumbnail';
+
+/** A stored artwork as it now is, or the fallback bitmap if there is none. */
+const ArtworkView = ({id, fallback, ...rest}) => {
+  const bitmap = useThumbnail(id);
+  return <CrispArt bitmap={bitmap === null ? fallback : bitmap} {...rest} />;
+};
+
+ArtworkView.propTypes = {
+  id: PropTypes.string,
+  fallback: PropTypes.object,
+};
+
+export default ArtworkView;

@@ -1,0 +1,48 @@
+import PropTypes from 'prop-types';
+import {Pressable} from 'react-native';
+
+import {selectedProps} from '../platform/controls';
+import {TOUCH_TARGET} from './theme';
+
+const styles = {
+  target: {minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET},
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.35},
+};
+
+/** Anything that can be pressed, with its role, name, state and feedback. */
+const Button = ({
+  name,
+  role = 'button',
+  selected,
+  disabled,
+  style,
+  onPress,
+  ...rest
+}) => (
+  <Pressable
+    role={role}
+    aria-label={name}
+    disabled={disabled}
+    onPress={() => onPress()}
+    style={({pressed}) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+    ]}
+    {...selectedProps(role, selected)}
+    {...rest}
+  />
+);
+
+Button.propTypes = {
+  name: PropTypes.string.isRequired,
+  role: PropTypes.string,
+  selected: PropTypes.bool,
+  disabled: PropTypes.bool,
+  style: PropTypes.any,
+  onPress: PropTypes.func.isRequired,
+};
+
+export default Button;

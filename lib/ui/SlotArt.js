@@ -1,0 +1,26 @@
+import PropTypes from 'prop-types';
+
+import ArtworkView from './ArtworkView';
+import {builtInArt} from './built-in-art';
+import {useStored} from './store-context';
+import {useInk} from './use-ink';
+
+/** Whatever is in a skin slot. `ink` outlines the default art only. */
+const SlotArt = ({slotKey, ink, ...size}) => {
+  const skin = useStored((store) => store.get('skin', slotKey));
+  const usualInk = useInk();
+  return (
+    <ArtworkView
+      id={skin?.artworkId}
+      fallback={builtInArt(slotKey, ink ?? usualInk)}
+      {...size}
+    />
+  );
+};
+
+SlotArt.propTypes = {
+  slotKey: PropTypes.string.isRequired,
+  ink: PropTypes.string,
+};
+
+export default SlotArt;

@@ -1,0 +1,39 @@
+import {DECOR, MOTIFS} from '../../assets/art/decor';
+import {GLYPHS} from '../../assets/art/glyphs';
+import {ICONS} from '../../assets/art/icons';
+import {PALETTE} from '../../assets/art/palette';
+import {createBitmap} from '../pixels/bitmap';
+import {parseSprite, stamp} from '../pixels/sprite';
+
+const DRAWINGS = {...ICONS, ...DECOR, ...GLYPHS};
+const MOTIF_COLOR = 'rgba(112, 160, 175, 0.16)';
+const BACKGROUND_SIDE = 128;
+const MOTIF_SPACING = 16;
+
+const scatter = (text) => {
+  const motif = parseSprite(text, {k: MOTIF_COLOR});
+  const bitmap = createBitmap(BACKGROUND_SIDE, BACKGROUND_SIDE);
+  for (let row = 0; row * MOTIF_SPACING < BACKGROUND_SIDE; row++) {
+    const first = 6 + (row % 2) * MOTIF_SPACING;
+    for (let x = first; x < BACKGROUND_SIDE; x += 2 * MOTIF_SPACING) {
+      stamp(bitmap, motif, x, 6 + row * MOTIF_SPACING);
+    }
+  }
+  return bitmap;
+};
+
+const made = new Map();
+
+/** A slot's default art, or a glyph, outlined in the given ink. */
+export const builtInArt = (name, ink) => {
+  const key = `${name}:${ink}`;
+  if (!made.has(key)) {
+    made.set(
+      key,
+      name in MOTIFS
+        ? scatter(MOTIFS[name])
+        : parseSprite(DRAWINGS[name], {...PALETTE, k: ink}),
+    );
+  }
+  return made.get(key);
+};
