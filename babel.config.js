@@ -2,7 +2,8 @@ const WORKLETS = 'react-native-worklets/plugin';
 
 const CONFIGS = {
   web: {
-    presets: [['next/babel', {'preset-env': {targets: {safari: '16.4'}}}]],
+    // next/babel would rewrite object spread, which is on every touch's path.
+    presets: [['@babel/preset-react', {runtime: 'automatic'}]],
     plugins: [[WORKLETS, {omitNativeOnlyData: true}]],
   },
   native: {

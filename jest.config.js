@@ -31,7 +31,8 @@ module.exports = {
     {
       displayName: 'browser',
       testMatch: ['<rootDir>/__tests__/browser/**/*-test.js'],
-      transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+      // Functions are sent to the page as text, so Babel must leave them be.
+      transform: {'\\.js$': ['babel-jest', require('./scripts/modules-only')]},
     },
   ],
 };

@@ -11,7 +11,7 @@ module.exports = {
     'react-native-reanimated',
     'react-native-worklets',
   ],
-  webpack: (config, {dev, webpack}) => {
+  webpack: (config, {dev, isServer, webpack}) => {
     const {resolve, module, plugins} = config;
     resolve.alias['react-native$'] = 'react-native-web';
     resolve.extensions.unshift('.web.js');
@@ -24,6 +24,8 @@ module.exports = {
     plugins.push(
       new webpack.DefinePlugin({__DEV__: dev, global: 'globalThis'}),
     );
+    // The app runs only in the browser, so the server build can skip it.
+    if (isServer) plugins.push(new webpack.IgnorePlugin({resourceRegExp: /\/(App|canvaskit\.web)$/}));
     return config;
   },
 };

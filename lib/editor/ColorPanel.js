@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import {memo} from 'react';
-import {ScrollView, Text, View} from 'react-native';
+import {memo, useEffect} from 'react';
+import {Keyboard, ScrollView, Text, View} from 'react-native';
 
 import {packColor} from '../pixels/bitmap';
 import {cssOf} from '../rules/color';
@@ -43,6 +43,9 @@ const ColorPanel = ({session, panel: {wide, width, height}}) => {
   const updateSettings = useUpdateSettings();
   const recentColors = useSetting('recentColors');
   const cell = packColor(color);
+
+  // Touching the canvas ends any typing here, which applies what was typed.
+  useEffect(() => session.onTouch(Keyboard.dismiss), [session]);
 
   const head = (
     <View style={styles.head}>

@@ -19,11 +19,10 @@ const createSignal = () => {
  * controls show, and they hear of changes only between gestures.
  */
 export const createSession = ({store, id, bitmap}) => {
-  const [changed, repainted, sampled] = [
-    createSignal(),
-    createSignal(),
-    createSignal(),
-  ];
+  const changed = createSignal();
+  const repainted = createSignal();
+  const sampled = createSignal();
+  const touched = createSignal();
   let state = {
     tool: 'pencil',
     color: colorOfCell(store.settings().recentColors[0] ?? CLEAR),
@@ -113,7 +112,10 @@ export const createSession = ({store, id, bitmap}) => {
     pencil: () => {
       metPencil = true;
     },
-    busy: () => setBusy(true),
+    busy: () => {
+      touched.emit();
+      setBusy(true);
+    },
     idle: () => setBusy(false),
     zoomed: ({zoom}) => update({zoom}),
   };
@@ -124,6 +126,7 @@ export const createSession = ({store, id, bitmap}) => {
     subscribe: changed.listen,
     onRepaint: repainted.listen,
     onSample: sampled.listen,
+    onTouch: touched.listen,
     bitmap: drawing.bitmap,
     snapshot: drawing.snapshot,
     resize: drawing.resize,

@@ -25,4 +25,4 @@ export const gradientStyle = (gradient) => ({
   experimental_backgroundImage: gradient,
 });
 
-export const draggableStyle = {};
+export const draggable = {props: {}, style: {}};

@@ -36,4 +36,11 @@ export const dismissProps = (dismiss) => ({
 
 export const gradientStyle = (gradient) => ({backgroundImage: gradient});
 
-export const draggableStyle = {touchAction: 'none', cursor: 'grab'};
+// Left alone, a quick drag starts an unseen fling, which swallows the next tap.
+const preventFling = (element) =>
+  element?.addEventListener('touchmove', (event) => event.preventDefault());
+
+export const draggable = {
+  props: {ref: preventFling},
+  style: {touchAction: 'none', cursor: 'grab'},
+};

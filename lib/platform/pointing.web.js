@@ -80,6 +80,13 @@ export const useDeskInput = (touches, {surface, feed, undo, redo}) => {
       element.offsetParent &&
       !element.closest('[inert]') &&
       target.tagName !== 'INPUT';
+    // The canvas reads pointer events. Its touch events would only start a
+    // fling that swallows the next tap, and cost React time on every move.
+    const keepFromPage = (event) => {
+      if (event.target !== element) return;
+      if (event.cancelable) event.preventDefault();
+      event.stopPropagation();
+    };
     holdSpace(false);
 
     const stops = [
@@ -100,6 +107,9 @@ export const useDeskInput = (touches, {surface, feed, undo, redo}) => {
             event.stopPropagation();
             target.dispatchEvent(new PointerEvent('pointerup', event));
           },
+          touchstart: keepFromPage,
+          touchmove: keepFromPage,
+          touchend: keepFromPage,
           keydown: (event) => {
             if (!takesKeys(event)) return;
             if (event.key === ' ') {
@@ -120,7 +130,7 @@ export const useDeskInput = (touches, {surface, feed, undo, redo}) => {
           },
           keyup: ({key}) => key === ' ' && holdSpace(false),
         },
-        {capture: true},
+        {capture: true, passive: false},
       ),
       listen(window, {blur: () => holdSpace(false)}),
     ];

@@ -3,11 +3,7 @@ import {useRef} from 'react';
 import {Text, View} from 'react-native';
 
 import {clamp} from '../pixels/clamp';
-import {
-  adjustableProps,
-  draggableStyle,
-  gradientStyle,
-} from '../platform/controls';
+import {adjustableProps, draggable, gradientStyle} from '../platform/controls';
 import NumberBox from './NumberBox';
 import {colors, raised, type} from './theme';
 import {useDrag} from './use-drag';
@@ -22,7 +18,7 @@ const styles = {
     flex: 1,
     height: HEIGHT,
     justifyContent: 'center',
-    ...draggableStyle,
+    ...draggable.style,
   },
   rail: {
     height: 6,

@@ -1,5 +1,7 @@
 import {useRef} from 'react';
 
+import {draggable} from '../platform/controls';
+
 /**
  * Props for a view that is dragged. `onDrag` gets where the touch is within
  * the view and how far it has come. Its children must ignore pointer events.
@@ -11,6 +13,7 @@ export const useDrag = ({onStart, onDrag, onEnd}) => {
     onDrag({x: start.current.locationX + dx, dx, dy});
   };
   return {
+    ...draggable.props,
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant: (event) => {

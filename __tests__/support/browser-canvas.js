@@ -1,0 +1,105 @@
+import {packColor} from '../../lib/pixels/bitmap';
+import {paintBitmap} from './bitmaps';
+import {storedData} from './stores';
+
+const colorOfCell = (x, y) =>
+  packColor({
+    r: 2 * x + 1,
+    g: 2 * y,
+    b: (x * 89 + y * 151 + x * y * 7) & 255,
+    a: 255,
+  });
+
+/** Each cell's colour says which cell it is, and no blend of two passes for one. */
+export const mapArt = (side) => paintBitmap(side, side, colorOfCell);
+
+export const cellOfColor = (color) => {
+  const [x, y] = [(color & 255) >> 1, ((color >> 8) & 255) >> 1];
+  return color === colorOfCell(x, y) ? {x, y} : null;
+};
+
+export const pixelAt = (screen, x, y) => screen.pixels[y * screen.width + x];
+
+/** Opens a bitmap in the editor, under the name "Art", with no grid or preview. */
+export const openInEditor = async (
+  launch,
+  bitmap,
+  {settings, ...options} = {},
+) => {
+  const stored = await storedData({Art: bitmap}, (store) =>
+    store.updateSettings({
+      gridVisible: false,
+      previewVisible: false,
+      ...settings,
+    }),
+  );
+  const app = await launch({stored, ...options});
+  await app.open('Art');
+  return app;
+};
+
+/** Runs of one colour along a line of device pixels, as {color, start, length}. */
+export const runsAlong = (from, to, colorAt) => {
+  const runs = [];
+  for (let at = from; at < to; at++) {
+    const color = colorAt(at);
+    if (runs.at(-1)?.color === color) runs.at(-1).length += 1;
+    else runs.push({color, start: at, length: 1});
+  }
+  return runs;
+};
+
+/**
+ * Where a `mapArt` is on the screen, in device pixels, read from a screenshot
+ * along the lines through a point. `at` gives a cell's middle in points.
+ */
+export const readView = async (app, point) => {
+  const screen = await app.look();
+  const {width, height} = app.page.viewportSize();
+  const density = screen.width / width;
+  const [px, py] = [point?.x ?? width / 2, point?.y ?? height / 2].map((n) =>
+    Math.floor(n * density),
+  );
+  const bar = 76 * density;
+  const across = runsAlong(0, screen.width, (x) => pixelAt(screen, x, py));
+  const down = runsAlong(bar, screen.height - bar, (y) =>
+    pixelAt(screen, px, y),
+  );
+  const [whole, wholeDown] = [across, down].map((runs) =>
+    runs.slice(1, -1).filter(({color}) => cellOfColor(color)),
+  );
+  const scale = whole[0].length;
+  const x = whole[0].start - cellOfColor(whole[0].color).x * scale;
+  const y = wholeDown[0].start - cellOfColor(wholeDown[0].color).y * scale;
+  return {
+    view: {x, y, scale},
+    screen,
+    across,
+    down,
+    sizes: [
+      ...new Set([...whole, ...wholeDown].map(({length}) => length)),
+    ].sort((a, b) => a - b),
+    cellUnder: cellOfColor(pixelAt(screen, px, py)),
+    at: (column, row) => ({
+      x: (x + (column + 0.5) * scale) / density,
+      y: (y + (row + 0.5) * scale) / density,
+    }),
+  };
+};
+
+/** The cells that differ between two bitmaps, as "x,y", row by row. */
+export const changedCells = (before, after) =>
+  [...after.pixels].flatMap((color, index) =>
+    color === before.pixels[index]
+      ? []
+      : `${index % after.width},${Math.floor(index / after.width)}`,
+  );
+
+/** Two fingers level with each other, about a point. */
+export const spread = ({x, y}, distance) => [
+  {x: x - distance / 2, y},
+  {x: x + distance / 2, y},
+];
+
+export const zoomShown = async (app) =>
+  parseFloat(await app.control('Fit to screen').textContent());
