@@ -7,7 +7,9 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import app from './app.json';
 import {EditorScreen} from './lib/editor';
+import {ExportSheet} from './lib/exporting';
 import {GalleryScreen, NewArtworkSheet} from './lib/gallery';
+import {ImportSheet} from './lib/importing';
 import {decodePng, encodePng} from './lib/paint/png';
 import {disk} from './lib/platform/disk';
 import {createReporter} from './lib/store/diagnostics';
@@ -22,7 +24,11 @@ import {colors} from './lib/ui/theme';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const SHARED_SHEETS = {NewArtwork: NewArtworkSheet};
+const SHARED_SHEETS = {
+  NewArtwork: NewArtworkSheet,
+  Import: ImportSheet,
+  Export: ExportSheet,
+};
 
 const THEME = {
   ...DefaultTheme,

@@ -25,7 +25,10 @@ module.exports = {
       new webpack.DefinePlugin({__DEV__: dev, global: 'globalThis'}),
     );
     // The app runs only in the browser, so the server build can skip it.
-    if (isServer) plugins.push(new webpack.IgnorePlugin({resourceRegExp: /\/(App|canvaskit\.web)$/}));
+    if (isServer)
+      plugins.push(
+        new webpack.IgnorePlugin({resourceRegExp: /\/(App|canvaskit\.web)$/}),
+      );
     return config;
   },
 };

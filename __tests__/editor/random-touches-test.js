@@ -64,7 +64,7 @@ const play = (seed) => {
         }),
       }),
     () => rig.session.setTool(pick(Object.keys(TOOLS))),
-    () => rig.store.updateSettings({pixelPerfect: random() < 0.5}),
+    () => rig.store.noteSettings({pixelPerfect: random() < 0.5}),
     rig.session.undo,
     rig.session.redo,
   ];

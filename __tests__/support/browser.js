@@ -1,6 +1,6 @@
 import path from 'path';
 
-import {launchChromium} from '../../scripts/chromium';
+import {launchChromium} from '../../scripts/programs';
 import {serveFolder} from '../../scripts/static-site';
 import {readPng} from './bitmaps';
 import {readArtwork, writeStored} from './browser-storage';

@@ -23,7 +23,7 @@ export const createRig = ({bitmap = createBitmap(32, 32), ...screen} = {}) => {
   let settings = restoreSettings(null);
   const store = {
     settings: () => settings,
-    updateSettings: async (patch) => {
+    noteSettings: async (patch) => {
       settings = {...settings, ...patch};
     },
     track: () => ({changed: () => {}, hold: () => {}}),

@@ -58,10 +58,6 @@ export const createSession = ({store, id, bitmap}) => {
     },
   });
 
-  // These are not worth a question mid-drawing: the store reports a failure,
-  // and the next write of the settings carries them.
-  const remember = (patch) => store.updateSettings(patch).catch(() => {});
-
   const press = (tool, cell) => {
     const {color} = state;
     use = TOOLS[tool].press(
@@ -74,7 +70,7 @@ export const createSession = ({store, id, bitmap}) => {
         painted: () => {
           const {recentColors} = store.settings();
           const next = withRecent(recentColors, color);
-          if (next !== recentColors) remember({recentColors: next});
+          if (next !== recentColors) store.noteSettings({recentColors: next});
         },
       },
       cell,
@@ -91,7 +87,7 @@ export const createSession = ({store, id, bitmap}) => {
     busy = next;
     saver.hold(next);
     if (busy) return;
-    if (metPencil) remember({pencilOnly: true, pencilSeen: true});
+    if (metPencil) store.noteSettings({pencilOnly: true, pencilSeen: true});
     metPencil = false;
     changed.emit();
   };

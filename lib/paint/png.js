@@ -1,7 +1,8 @@
 import {ImageFormat, Skia} from '@shopify/react-native-skia';
 
 import {bitmapFromBytes} from '../pixels/bitmap';
-import {imageOf, straightRgba} from './image';
+import {decodeData} from './decode';
+import {imageOf} from './image';
 
 /**
  * Encodes the exact bytes as a base64 PNG. No surface is involved, because
@@ -16,14 +17,10 @@ export const encodePng = (bitmap) => {
   }
 };
 
-/** Decodes a base64 PNG for display, or gives null. Faint colours may round. */
+/** Decodes a base64 PNG, or gives null. */
 export const decodePng = (base64) => {
-  const data = Skia.Data.fromBase64(base64);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (!image) return null;
-  const [width, height] = [image.width(), image.height()];
-  const bytes = image.readPixels(0, 0, straightRgba(width, height));
-  image.dispose();
-  return bytes && bitmapFromBytes(width, height, bytes);
+  const decoded = decodeData(Skia.Data.fromBase64(base64));
+  return (
+    decoded && bitmapFromBytes(decoded.width, decoded.height, decoded.bytes)
+  );
 };

@@ -78,6 +78,14 @@ export const createStore = ({disk, png, reportEvent}) => {
     return artworks.write({id, name, createdAt: now, updatedAt: now}, bitmap);
   };
 
+  const updateSettings = (patch) => {
+    settings = {...settings, ...patch};
+    notify();
+    const write = () =>
+      disk.records.write(SETTINGS_KEY, JSON.stringify(settings));
+    return enqueue(write, 'save-failed');
+  };
+
   const load = async () => {
     await disk.claim(() => setStatus('elsewhere'));
     const stored = await disk.records.readAll();
@@ -103,13 +111,12 @@ export const createStore = ({disk, png, reportEvent}) => {
     },
 
     settings: () => settings,
-    updateSettings: (patch) => {
-      settings = {...settings, ...patch};
-      notify();
-      const write = () =>
-        disk.records.write(SETTINGS_KEY, JSON.stringify(settings));
-      return enqueue(write, 'save-failed');
-    },
+    updateSettings,
+    /**
+     * For settings that the app keeps by itself. A failure is reported but not
+     * shown, and the next write of the settings carries them.
+     */
+    noteSettings: (patch) => updateSettings(patch).catch(() => {}),
 
     get: tables.get,
     all: tables.all,

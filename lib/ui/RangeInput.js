@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {Text, View} from 'react-native';
 
 import {clamp} from '../pixels/clamp';
-import {adjustableProps, draggable, gradientStyle} from '../platform/controls';
+import {adjustableProps, gradientStyle} from '../platform/controls';
 import NumberBox from './NumberBox';
 import {colors, raised, type} from './theme';
 import {useDrag} from './use-drag';
@@ -18,7 +18,6 @@ const styles = {
     flex: 1,
     height: HEIGHT,
     justifyContent: 'center',
-    ...draggable.style,
   },
   rail: {
     height: 6,
@@ -82,12 +81,12 @@ const RangeInput = ({
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={String(value)}
-        style={styles.target}
+        style={[styles.target, drag.style]}
         onLayout={({nativeEvent}) => {
           width.current = nativeEvent.layout.width;
         }}
         {...adjustableProps((direction) => jump(value + direction * step))}
-        {...drag}>
+        {...drag.props}>
         <View
           style={[
             styles.rail,

@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {draggable} from '../platform/controls';
 
 /**
- * Props for a view that is dragged. `onDrag` gets where the touch is within
+ * The props and style of a view that is dragged. `onDrag` gets where the touch is within
  * the view and how far it has come. Its children must ignore pointer events.
  */
 export const useDrag = ({onStart, onDrag, onEnd}) => {
@@ -12,7 +12,7 @@ export const useDrag = ({onStart, onDrag, onEnd}) => {
     const [dx, dy] = [pageX - start.current.pageX, pageY - start.current.pageY];
     onDrag({x: start.current.locationX + dx, dx, dy});
   };
-  return {
+  const props = {
     ...draggable.props,
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
@@ -28,4 +28,5 @@ export const useDrag = ({onStart, onDrag, onEnd}) => {
     onResponderRelease: () => onEnd?.(),
     onResponderTerminate: () => onEnd?.(),
   };
+  return {props, style: draggable.style};
 };

@@ -1,0 +1,10 @@
+import {comparePalettes} from '../../bench/palette';
+import {describeWithImages} from '../support/images';
+
+describeWithImages('on photos', () => {
+  test("the palette is at least as close as pngquant's, at each limit", () => {
+    comparePalettes().forEach(({ours, pngquant}) =>
+      expect(ours).toBeGreaterThanOrEqual(pngquant),
+    );
+  });
+});

@@ -1,0 +1,135 @@
+import fs from 'fs';
+import path from 'path';
+
+import {bytesOf, unpackColor} from '../../lib/pixels/bitmap';
+import {paintBitmap} from './bitmaps';
+import {decodeIndependently} from './magick';
+
+// Looking up a global is slow under Jest, and these are in inner loops.
+const {abs, floor, max, min, round} = Math;
+
+const FOLDER =
+  process.env.TEST_IMAGES ?? path.join(__dirname, '../../../shared/images');
+const present = fs.existsSync(FOLDER);
+
+/** `describe`, or a skip that says why, where the outside images are absent. */
+export const describeWithImages = (name, tests) =>
+  present
+    ? describe(name, tests)
+    : test.skip(`${name}: set TEST_IMAGES to a folder of test images`, () => {});
+
+export const imagePath = (name) => path.join(FOLDER, name);
+
+export const imageBytes = (name) => fs.readFileSync(imagePath(name));
+
+export const allImages = () =>
+  fs
+    .readdirSync(FOLDER, {recursive: true})
+    .filter((name) => /\.(png|jpg|gif|webp|bmp|heic)$/.test(name))
+    .sort();
+
+/** Runs a generator to its end. */
+export const finish = (steps) => {
+  for (;;) {
+    const {done, value} = steps.next();
+    if (done) return value;
+  }
+};
+
+export const sourceOf = (bitmap) => ({
+  ...bitmap,
+  readRows: (top, count) =>
+    bytesOf(bitmap).subarray(
+      4 * bitmap.width * top,
+      4 * bitmap.width * (top + count),
+    ),
+});
+
+/** Area averaging the slow and obvious way, over a window of the source. */
+export const plainAverage = (
+  source,
+  width,
+  height,
+  window = {x: 0, y: 0, ...source},
+) => {
+  const [across, down] = [window.width / width, window.height / height];
+  const overlap = (pixel, from, length) =>
+    min(pixel + 1, from + length) - max(pixel, from);
+  const bytes = bytesOf(source);
+  return paintBitmap(width, height, (column, row) => {
+    const [left, top] = [window.x + column * across, window.y + row * down];
+    const sums = [0, 0, 0];
+    let alpha = 0;
+    for (let y = floor(top); y < min(source.height, top + down); y++) {
+      for (let x = floor(left); x < min(source.width, left + across); x++) {
+        const at = 4 * (y * source.width + x);
+        const weight =
+          overlap(x, left, across) * overlap(y, top, down) * bytes[at + 3];
+        alpha += weight;
+        for (let channel = 0; channel < 3; channel++)
+          sums[channel] += weight * bytes[at + channel];
+      }
+    }
+    const [r, g, b] = sums.map((sum) => round(sum / alpha));
+    const a = round(alpha / (across * down));
+    return a && (a << 24) | (b << 16) | (g << 8) | r;
+  });
+};
+
+/** The worst and mean difference in levels, with colour counted as it shows. */
+export const differenceOf = (a, b) => {
+  const levels = (cell) => {
+    const color = unpackColor(cell);
+    return [
+      color.a,
+      ...[color.r, color.g, color.b].map((level) => (level * color.a) / 255),
+    ];
+  };
+  const gaps = [...a.pixels].flatMap((cell, index) => {
+    const other = levels(b.pixels[index]);
+    return levels(cell).map((level, channel) => abs(level - other[channel]));
+  });
+  return {
+    worst: gaps.reduce((most, gap) => max(most, gap)),
+    mean: gaps.reduce((sum, gap) => sum + gap) / gaps.length,
+  };
+};
+
+const toSrgb = (light) =>
+  light <= 0.0031308 ? 12.92 * light : 1.055 * light ** (1 / 2.4) - 0.055;
+
+/** What fitting a file into a square should give, by the independent decoder. */
+export const expectedFit = (name, side) => {
+  const file = imageBytes(name);
+  // PngSuite is tagged as linear light, which the app shows in sRGB.
+  const gamma = name.startsWith('pngsuite') ? file.indexOf('gAMA') : -1;
+  const untagged =
+    gamma < 0
+      ? file
+      : Buffer.concat([file.subarray(0, gamma - 4), file.subarray(gamma + 12)]);
+  const source = decodeIndependently(untagged);
+  if (gamma >= 0) {
+    const power = 1e5 / file.readUInt32BE(gamma + 4);
+    const bytes = bytesOf(source);
+    bytes.set(
+      bytes.map((level, at) =>
+        at % 4 === 3 ? level : round(255 * toSrgb((level / 255) ** power)),
+      ),
+    );
+  }
+  const exact = side / max(source.width, source.height);
+  const scale = exact > 1 ? floor(exact) : exact;
+  const [width, height] = [source.width, source.height].map((length) =>
+    round(length * scale),
+  );
+  const {pixels} = plainAverage(source, width, height);
+  const [left, top] = [(side - width) >> 1, (side - height) >> 1];
+  return paintBitmap(side, side, (x, y) =>
+    x >= left && x < left + width && y >= top && y < top + height
+      ? pixels[(y - top) * width + x - left]
+      : 0,
+  );
+};
+
+export const visibleColors = ({pixels}) =>
+  new Set(pixels.filter(Boolean).map((cell) => cell & 0xffffff));

@@ -1,0 +1,34 @@
+import {magick, systemSizeOf} from '../magick';
+import {TEMPORARY, device, nativeError} from './device';
+
+// Always ".jpg", whatever it holds.
+const PATH = `${TEMPORARY}/react-native-image-crop-picker/picked.jpg`;
+
+const keepsOriginal = (options) =>
+  options.multiple &&
+  !(options.compressImageQuality < 0.8) &&
+  !options.forceJpg &&
+  !options.compressImageMaxWidth &&
+  !options.compressImageMaxHeight;
+
+export default {
+  /** Picks `device.photos.chosen`, which is {bytes} and anything to claim of it. */
+  openPicker: async (options) => {
+    const {access, chosen} = device.photos;
+    if (access !== 'full') throw nativeError('E_NO_LIBRARY_PERMISSION');
+    if (!chosen) throw nativeError('E_PICKER_CANCELLED');
+    const {bytes: original, ...claims} = chosen;
+    const bytes = keepsOriginal(options)
+      ? original
+      : magick(original, ['jpeg:-']);
+    device.files.set(PATH, bytes);
+    const picked = {
+      path: PATH,
+      size: bytes.length,
+      ...systemSizeOf(bytes),
+      ...claims,
+    };
+    return options.multiple ? [picked] : picked;
+  },
+  clean: async () => device.files.delete(PATH),
+};

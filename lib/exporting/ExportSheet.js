@@ -1,0 +1,90 @@
+import PropTypes from 'prop-types';
+import {useState} from 'react';
+import {Text, View} from 'react-native';
+
+import {encodePng} from '../paint/png';
+import {scaleNearest} from '../pixels/bitmap';
+import {DELIVERIES} from '../platform/delivery';
+import {dateKey} from '../rules/dates';
+import {EXPORT_SCALES} from '../rules/limits';
+import {exportFileName} from '../rules/names';
+import Chip from '../ui/Chip';
+import Choice from '../ui/Choice';
+import CrispArt from '../ui/CrispArt';
+import Sheet from '../ui/Sheet';
+import {useAnnounce} from '../ui/sheets';
+import {useStore} from '../ui/store-context';
+import {layout, type} from '../ui/theme';
+
+const PREVIEW_SIZE = 128;
+const SCALES = EXPORT_SCALES.map((value) => ({value, name: `×${value}`}));
+const CONFIRMATIONS = {saved: 'Saved to Photos', downloaded: 'PNG downloaded'};
+const PROBLEMS = {
+  full: 'Not enough space to export',
+  failed: "Couldn't export. Try again",
+};
+
+const ExportSheet = ({name, bitmap, close}) => {
+  const store = useStore();
+  const announce = useAnnounce();
+  const [scale, setScale] = useState(store.settings().lastExportScale);
+  const [outcome, setOutcome] = useState(null);
+  const [width, height] = [bitmap.width * scale, bitmap.height * scale];
+
+  const send = async (deliver) => {
+    setOutcome('working');
+    let result = 'failed';
+    try {
+      result = await deliver(
+        exportFileName(name, dateKey()),
+        encodePng(scaleNearest(bitmap, width, height)),
+      );
+    } catch (error) {
+      store.reportEvent('export-failed', {message: error.message});
+    }
+    setOutcome(result);
+    if (result in PROBLEMS) return;
+    // An export is the way out when saving fails, so this must not get in its way.
+    store.noteSettings({lastExportScale: scale});
+    if (result in CONFIRMATIONS) announce(CONFIRMATIONS[result]);
+    close();
+  };
+
+  return (
+    <Sheet
+      title="Export PNG"
+      onCancel={close}
+      actions={Object.entries(DELIVERIES).map(([action, deliver]) => (
+        <Chip
+          key={action}
+          name={action}
+          tone={action === 'Export' ? 'primary' : 'plain'}
+          disabled={outcome === 'working'}
+          onPress={() => send(deliver)}
+        />
+      ))}>
+      <View style={layout.centered}>
+        <CrispArt bitmap={bitmap} width={PREVIEW_SIZE} checkered />
+      </View>
+      <Choice
+        caption={`Scale: ${width} × ${height} pixels`}
+        options={SCALES}
+        value={scale}
+        onChange={setScale}
+      />
+      {outcome in PROBLEMS && (
+        <Text role="alert" style={type.error}>
+          {PROBLEMS[outcome]}
+        </Text>
+      )}
+    </Sheet>
+  );
+};
+
+ExportSheet.propTypes = {
+  name: PropTypes.string.isRequired,
+  bitmap: PropTypes.object.isRequired,
+  close: PropTypes.func.isRequired,
+};
+
+export default ExportSheet;

@@ -1,0 +1,70 @@
+import PropTypes from 'prop-types';
+import {useRef} from 'react';
+import {Text, View} from 'react-native';
+
+import {clamp} from '../pixels/clamp';
+import {cropScale} from '../pixels/pixelate';
+import {adjustableProps} from '../platform/controls';
+import CrispArt from '../ui/CrispArt';
+import {layout, type} from '../ui/theme';
+import {useDrag} from '../ui/use-drag';
+
+const NUDGE = 0.1;
+
+const styles = {
+  preview: {...layout.centered, gap: 4},
+};
+
+/** The result so far. While `position` is given, dragging moves the crop. */
+const ImportPreview = ({bitmap, image, size, position, onMove}) => {
+  const start = useRef(position);
+  const moveTo = (wanted) => onMove(clamp(wanted, 0, 1));
+  const scale = bitmap && cropScale(image, bitmap);
+  const spare = bitmap && {
+    x: image.width * scale - bitmap.width,
+    y: image.height * scale - bitmap.height,
+  };
+  const movable = position !== null && bitmap && spare.x + spare.y >= 1;
+  const drag = useDrag({
+    onStart: () => {
+      start.current = position;
+    },
+    onDrag: ({dx, dy}) => {
+      const cells =
+        ((spare.x > spare.y ? dx : dy) *
+          Math.max(bitmap.width, bitmap.height)) /
+        size;
+      moveTo(start.current - cells / (spare.x + spare.y));
+    },
+  });
+
+  return (
+    <View style={styles.preview}>
+      <View
+        aria-label="Import preview"
+        {...(movable && {
+          ...drag.props,
+          style: drag.style,
+          ...adjustableProps((direction) =>
+            moveTo(position + direction * NUDGE),
+          ),
+          'aria-valuenow': Math.round(position * 100),
+        })}>
+        <CrispArt bitmap={bitmap} width={size} checkered />
+      </View>
+      <Text style={type.caption}>
+        {movable ? 'Drag the picture to choose the crop' : ' '}
+      </Text>
+    </View>
+  );
+};
+
+ImportPreview.propTypes = {
+  bitmap: PropTypes.object,
+  image: PropTypes.object.isRequired,
+  size: PropTypes.number.isRequired,
+  position: PropTypes.number,
+  onMove: PropTypes.func.isRequired,
+};
+
+export default ImportPreview;
