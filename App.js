@@ -6,6 +6,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import app from './app.json';
+import {CustomizeScreen} from './lib/customize';
+import {DiaryScreen, TodayScreen} from './lib/diary';
 import {EditorScreen} from './lib/editor';
 import {ExportSheet} from './lib/exporting';
 import {GalleryScreen, NewArtworkSheet} from './lib/gallery';
@@ -20,6 +22,7 @@ import StoreGate from './lib/ui/StoreGate';
 import TabBar from './lib/ui/TabBar';
 import {StoreContext} from './lib/ui/store-context';
 import {colors} from './lib/ui/theme';
+import {PlayerScreen, SceneEditorScreen, WorldsScreen} from './lib/worlds';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -36,7 +39,8 @@ const THEME = {
 };
 const TITLE = {formatter: () => app.displayName};
 const BARE = {headerShown: false};
-// Since iOS 26 a swipe anywhere goes back, which would take rightward strokes.
+// Since iOS 26 a swipe anywhere goes back, which would take rightward strokes
+// and drags of a slider.
 const NO_SWIPE = {gestureEnabled: false, fullScreenGestureEnabled: false};
 
 const styles = {
@@ -48,6 +52,9 @@ const renderTabBar = (props) => <TabBar {...props} />;
 const Tabs = () => (
   <Tab.Navigator screenOptions={BARE} tabBar={renderTabBar}>
     <Tab.Screen name="Gallery" component={GalleryScreen} />
+    <Tab.Screen name="Diary" component={DiaryScreen} />
+    <Tab.Screen name="Worlds" component={WorldsScreen} />
+    <Tab.Screen name="Customize" component={CustomizeScreen} />
   </Tab.Navigator>
 );
 
@@ -73,6 +80,14 @@ const App = () => {
                     <Stack.Screen
                       name="Editor"
                       component={EditorScreen}
+                      options={NO_SWIPE}
+                    />
+                    <Stack.Screen name="Today" component={TodayScreen} />
+                    <Stack.Screen name="UseAs" component={CustomizeScreen} />
+                    <Stack.Screen name="Player" component={PlayerScreen} />
+                    <Stack.Screen
+                      name="SceneEditor"
+                      component={SceneEditorScreen}
                       options={NO_SWIPE}
                     />
                   </Stack.Navigator>

@@ -1,7 +1,7 @@
 import {packColor, unpackColor} from './bitmap';
 
-/** The two greys of the checkerboard. */
-export const CHECKER_LEVELS = [255, 228];
+/** The two greys of the checkerboard. Neither is white, which is often painted. */
+export const CHECKER_LEVELS = [234, 212];
 
 /** The bitmap laid over a checkerboard whose squares are whole cells. */
 export const onChecker = ({width, height, pixels}, square) => {

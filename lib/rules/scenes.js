@@ -20,3 +20,31 @@ export const BUILT_IN_SCENES = Object.entries(TEMPLATES).map(
     backgroundArtworkId: null,
   }),
 );
+
+/** The built-in scenes as they now are, then the user's own by name. */
+export const listScenes = (stored) => [
+  ...BUILT_IN_SCENES.map(
+    (scene) => stored.find(({id}) => id === scene.id) ?? scene,
+  ),
+  ...stored
+    .filter(({builtIn}) => !builtIn)
+    .sort((a, b) => a.name.localeCompare(b.name)),
+];
+
+/** A scene's roles, with the template's own where none is stored. */
+export const listRoles = (scene, stored) =>
+  Object.entries(TEMPLATES[scene.templateKey].roles).map(
+    ([roleKey, {count}]) =>
+      stored.find(
+        (role) => role.sceneId === scene.id && role.roleKey === roleKey,
+      ) ?? {
+        sceneId: scene.id,
+        roleKey,
+        artworkId: null,
+        count,
+        speed: 1,
+      },
+  );
+
+export const roleName = (scene, {roleKey}) =>
+  TEMPLATES[scene.templateKey].roles[roleKey]?.name;

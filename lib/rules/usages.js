@@ -1,5 +1,5 @@
 import {longDate} from './dates';
-import {BUILT_IN_SCENES, TEMPLATES} from './scenes';
+import {listScenes, roleName} from './scenes';
 import {SLOT_NAMES} from './slots';
 
 /**
@@ -8,11 +8,10 @@ import {SLOT_NAMES} from './slots';
  * `all(table)` lists a table's records.
  */
 export const usagesOf = (artworkId, all) => {
-  const scenes = [...all('scene'), ...BUILT_IN_SCENES];
-  const roleLabel = ({sceneId, roleKey}) => {
-    const scene = scenes.find(({id}) => id === sceneId);
-    const role = scene && TEMPLATES[scene.templateKey].roles[roleKey];
-    return role && `${role.name} in ${scene.name}`;
+  const scenes = listScenes(all('scene'));
+  const roleLabel = (role) => {
+    const scene = scenes.find(({id}) => id === role.sceneId);
+    return scene && `${roleName(scene, role)} in ${scene.name}`;
   };
   const find = (table, labelOf, {field = 'artworkId', kept = false} = {}) =>
     all(table)

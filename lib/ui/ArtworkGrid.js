@@ -4,8 +4,7 @@ import {FlatList} from 'react-native';
 import ArtworkTile, {CAPTION_HEIGHT} from './ArtworkTile';
 import {useStored} from './store-context';
 import {GAP, MARGIN} from './theme';
-
-const SPACING = 12;
+import {TILE_SPACING, tilingOf} from './tiling';
 
 // With at least 128 points for its picture, the largest artwork fits whole.
 const TILE = 128 + 2 * GAP;
@@ -17,10 +16,8 @@ const styles = {
 /** Every artwork, newest edited first. Only the rows in view are mounted. */
 const ArtworkGrid = ({width, empty, onPress, onSecondaryPress}) => {
   const artworks = useStored((store) => store.artworks());
-  const room = width - 2 * MARGIN + SPACING;
-  const columns = Math.max(2, Math.floor(room / (TILE + SPACING)));
-  const tile = Math.floor(room / columns) - SPACING;
-  const pitch = tile + CAPTION_HEIGHT + SPACING;
+  const {columns, tile} = tilingOf(width, TILE);
+  const pitch = tile + CAPTION_HEIGHT + TILE_SPACING;
   return (
     <FlatList
       key={columns}
@@ -36,7 +33,7 @@ const ArtworkGrid = ({width, empty, onPress, onSecondaryPress}) => {
       maxToRenderPerBatch={2}
       windowSize={2}
       contentContainerStyle={styles.content}
-      columnWrapperStyle={{height: pitch, gap: SPACING}}
+      columnWrapperStyle={{height: pitch, gap: TILE_SPACING}}
       ListEmptyComponent={empty}
       renderItem={({item}) => (
         <ArtworkTile

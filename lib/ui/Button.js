@@ -16,6 +16,7 @@ const Button = ({
   role = 'button',
   selected,
   disabled,
+  dims = true,
   style,
   onPress,
   ...rest
@@ -29,7 +30,7 @@ const Button = ({
       styles.target,
       style,
       pressed && styles.pressed,
-      disabled && styles.disabled,
+      disabled && dims && styles.disabled,
     ]}
     {...selectedProps(role, selected)}
     {...rest}
@@ -41,6 +42,7 @@ Button.propTypes = {
   role: PropTypes.string,
   selected: PropTypes.bool,
   disabled: PropTypes.bool,
+  dims: PropTypes.bool,
   style: PropTypes.any,
   onPress: PropTypes.func.isRequired,
 };

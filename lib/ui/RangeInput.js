@@ -40,8 +40,8 @@ const styles = {
 };
 
 /**
- * A slider. `onChange` follows the finger, and `onSettle` gets the value that
- * it ends on. `stops` are the CSS colours of a gradient track.
+ * A slider. `onChange` follows the finger, and `onSettle` comes when it
+ * lifts. `stops` are the CSS colours of a gradient track.
  */
 const RangeInput = ({
   name,
@@ -56,20 +56,16 @@ const RangeInput = ({
   onSettle,
 }) => {
   const width = useRef(0);
-  const latest = useRef(value);
-  const change = (wanted) => {
-    latest.current = clamp(Math.round(wanted / step) / (1 / step), min, max);
-    onChange(latest.current);
-  };
-  const settle = () => onSettle?.(latest.current);
+  const change = (wanted) =>
+    onChange(clamp(Math.round(wanted / step) / (1 / step), min, max));
   const jump = (wanted) => {
     change(wanted);
-    settle();
+    onSettle?.();
   };
   const drag = useDrag({
     onDrag: ({x}) =>
       change(min + ((x - KNOB / 2) / (width.current - KNOB)) * (max - min)),
-    onEnd: settle,
+    onEnd: onSettle,
   });
 
   return (

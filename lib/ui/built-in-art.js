@@ -6,11 +6,11 @@ import {createBitmap} from '../pixels/bitmap';
 import {parseSprite, stamp} from '../pixels/sprite';
 
 const DRAWINGS = {...ICONS, ...DECOR, ...GLYPHS};
-const MOTIF_COLOR = 'rgba(112, 160, 175, 0.16)';
+const MOTIF_COLOR = 'rgba(112, 160, 175, 0.26)';
 const BACKGROUND_SIDE = 128;
 const MOTIF_SPACING = 16;
 
-const scatter = (text) => {
+const sprinkle = (text) => {
   const motif = parseSprite(text, {k: MOTIF_COLOR});
   const bitmap = createBitmap(BACKGROUND_SIDE, BACKGROUND_SIDE);
   for (let row = 0; row * MOTIF_SPACING < BACKGROUND_SIDE; row++) {
@@ -31,7 +31,7 @@ export const builtInArt = (name, ink) => {
     made.set(
       key,
       name in MOTIFS
-        ? scatter(MOTIFS[name])
+        ? sprinkle(MOTIFS[name])
         : parseSprite(DRAWINGS[name], {...PALETTE, k: ink}),
     );
   }

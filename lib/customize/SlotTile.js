@@ -1,0 +1,45 @@
+import PropTypes from 'prop-types';
+import {Text, View} from 'react-native';
+
+import Button from '../ui/Button';
+import SlotArt from '../ui/SlotArt';
+import {useStored} from '../ui/store-context';
+import {GAP, colors, raised, type} from '../ui/theme';
+
+const ART_HEIGHT = 64;
+
+const styles = {
+  tile: {...raised, alignItems: 'center', padding: GAP, gap: 2},
+  art: {backgroundColor: colors.desk, marginBottom: 4},
+  text: {textAlign: 'center'},
+};
+
+const SlotTile = ({slotKey, name, width, onPress}) => {
+  const artwork = useStored((store) =>
+    store.artwork(store.get('skin', slotKey)?.artworkId),
+  );
+  return (
+    <Button name={name} style={[styles.tile, {width}]} onPress={onPress}>
+      <View style={styles.art}>
+        <SlotArt
+          slotKey={slotKey}
+          width={width - 2 * GAP}
+          height={ART_HEIGHT}
+        />
+      </View>
+      <Text style={[type.label, styles.text]}>{name}</Text>
+      <Text numberOfLines={1} style={type.caption}>
+        {artwork?.name ?? 'Default'}
+      </Text>
+    </Button>
+  );
+};
+
+SlotTile.propTypes = {
+  slotKey: PropTypes.string.isRequired,
+  name: PropTypes.string.isRequired,
+  width: PropTypes.number.isRequired,
+  onPress: PropTypes.func.isRequired,
+};
+
+export default SlotTile;

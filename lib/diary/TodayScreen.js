@@ -1,0 +1,97 @@
+import PropTypes from 'prop-types';
+import {useEffect, useMemo} from 'react';
+import {Text, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {pickFeature} from '../rules/daily-pick';
+import {longDate} from '../rules/dates';
+import ArtworkView from '../ui/ArtworkView';
+import Button from '../ui/Button';
+import EmptyState from '../ui/EmptyState';
+import FullScreen from '../ui/FullScreen';
+import {useArtwork, useStore, useStored} from '../ui/store-context';
+import {MARGIN, layout, type} from '../ui/theme';
+import {useAttempt} from '../ui/use-attempt';
+import {useToday} from './use-today';
+
+// Room for Close above the art, and the same for the caption below it.
+const BAND = 76;
+
+const styles = {
+  stage: {...layout.fill, ...layout.centered},
+  caption: {
+    ...layout.centered,
+    position: 'absolute',
+    left: MARGIN,
+    right: MARGIN,
+    height: BAND,
+  },
+};
+
+/** Today's featured artwork. The choice is stored, so that it holds all day. */
+const useFeature = (today) => {
+  const store = useStore();
+  const attempt = useAttempt();
+  const artworks = useStored(() => store.artworks());
+  const entry = useStored(() => store.get('diary', today));
+  const id = useMemo(
+    () =>
+      pickFeature({
+        today,
+        artworks,
+        get: (table, date) =>
+          table === 'diary' ? entry : store.get(table, date),
+      }),
+    [store, today, artworks, entry],
+  );
+  useEffect(() => {
+    if (id && store.get('feature', today)?.artworkId !== id) {
+      attempt(() => store.put('feature', {date: today, artworkId: id}));
+    }
+  }, [store, attempt, today, id]);
+  return useArtwork(id);
+};
+
+const TodayScreen = ({navigation}) => {
+  const today = useToday();
+  const artwork = useFeature(today);
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  return (
+    <FullScreen onClose={navigation.goBack}>
+      {({width, height}) =>
+        artwork ? (
+          <View style={styles.stage}>
+            <Button
+              name={artwork.name}
+              onPress={() => navigation.navigate('Editor', {id: artwork.id})}>
+              <ArtworkView
+                id={artwork.id}
+                width={width - 2 * (MARGIN + Math.max(left, right))}
+                height={height - 2 * (BAND + Math.max(top, bottom))}
+              />
+            </Button>
+            <View style={[styles.caption, {bottom}]}>
+              <Text
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+                style={type.strong}>
+                {artwork.name}
+              </Text>
+              <Text maxFontSizeMultiplier={1.5} style={type.caption}>
+                {longDate(today)}
+              </Text>
+            </View>
+          </View>
+        ) : (
+          <EmptyState text="Draw something to see it here" />
+        )
+      }
+    </FullScreen>
+  );
+};
+
+TodayScreen.propTypes = {
+  navigation: PropTypes.object.isRequired,
+};
+
+export default TodayScreen;

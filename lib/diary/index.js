@@ -1,0 +1,2 @@
+export {default as DiaryScreen} from './DiaryScreen';
+export {default as TodayScreen} from './TodayScreen';

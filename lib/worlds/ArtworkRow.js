@@ -1,0 +1,50 @@
+import PropTypes from 'prop-types';
+import {Text, View} from 'react-native';
+
+import ArtworkChooser from '../ui/ArtworkChooser';
+import ArtworkView from '../ui/ArtworkView';
+import Button from '../ui/Button';
+import {useAsk} from '../ui/sheets';
+import {useArtwork} from '../ui/store-context';
+import {GAP, MARGIN, layout, raised, type} from '../ui/theme';
+
+const styles = {
+  row: {...raised, ...layout.row, gap: MARGIN, padding: GAP},
+};
+
+/** The art that plays one part of a scene. A tap chooses other art. */
+const ArtworkRow = ({part, artworkId, builtIn, apply}) => {
+  const ask = useAsk();
+  const artwork = useArtwork(artworkId);
+  const name = `${part} artwork`;
+  return (
+    <Button
+      name={name}
+      style={styles.row}
+      onPress={() => ask(ArtworkChooser, {title: name, canReset: true, apply})}>
+      <ArtworkView
+        id={artworkId}
+        fallback={builtIn}
+        width={80}
+        height={60}
+        checkered
+      />
+      <View style={layout.fill}>
+        <Text style={type.strong}>{part}</Text>
+        <Text numberOfLines={1} style={type.caption}>
+          {artwork?.name ?? 'Built-in art'}
+        </Text>
+      </View>
+      <Text style={type.label}>Change</Text>
+    </Button>
+  );
+};
+
+ArtworkRow.propTypes = {
+  part: PropTypes.string.isRequired,
+  artworkId: PropTypes.string,
+  builtIn: PropTypes.object.isRequired,
+  apply: PropTypes.func.isRequired,
+};
+
+export default ArtworkRow;

@@ -1,0 +1,25 @@
+import PropTypes from 'prop-types';
+import {StatusBar} from 'react-native';
+
+import FullScreen from '../ui/FullScreen';
+import Stage from './Stage';
+import {useScene} from './use-scenes';
+
+const PlayerScreen = ({navigation, route}) => {
+  const world = useScene(route.params.id);
+  return (
+    <>
+      <StatusBar hidden />
+      <FullScreen onClose={navigation.goBack}>
+        {(size) => <Stage {...world} size={size} />}
+      </FullScreen>
+    </>
+  );
+};
+
+PlayerScreen.propTypes = {
+  navigation: PropTypes.object.isRequired,
+  route: PropTypes.object.isRequired,
+};
+
+export default PlayerScreen;
