@@ -1,3 +1,5 @@
+import fs from 'fs';
+
 import {packColor} from '../../lib/pixels/bitmap';
 import {paintBitmap} from './bitmaps';
 import {storedData} from './stores';
@@ -103,3 +105,27 @@ export const spread = ({x, y}, distance) => [
 
 export const zoomShown = async (app) =>
   parseFloat(await app.control('Fit to screen').textContent());
+
+/** From the New Artwork sheet, chooses a file to import: a path or its bytes. */
+export const chooseFile = async (app, file) => {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.press('Import image');
+  await (
+    await chooser
+  ).setFiles(
+    typeof file === 'string'
+      ? file
+      : {name: 'photo.jpg', mimeType: 'image/jpeg', buffer: file},
+  );
+};
+
+/** From the Export sheet, exports and gives the download's name and bytes. */
+export const exportAt = async (app, scale) => {
+  const downloading = app.page.waitForEvent('download');
+  await app.press(...(scale ? [`×${scale}`] : []), 'Export');
+  const download = await downloading;
+  return {
+    name: download.suggestedFilename(),
+    bytes: fs.readFileSync(await download.path()),
+  };
+};

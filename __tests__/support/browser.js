@@ -30,6 +30,12 @@ export const eventually = async (check) => {
   }
 };
 
+/** Waits until a control, or the screen, shows a colour, or shows it no more. */
+export const expectShows = (app, name, color, shows = true) =>
+  eventually(async () =>
+    expect((await app.look(name)).pixels.includes(color)).toBe(shows),
+  );
+
 /** The app in one tab, handled by the names that a person would see. */
 export const driveApp = async (page, url) => {
   page.setDefaultTimeout(WAIT_MS);
@@ -90,10 +96,12 @@ export const driveApp = async (page, url) => {
       return readArtwork(page, name);
     },
     menuOf: (name) => control(name).click({button: 'right'}),
+    lookNow: async (name) =>
+      readPng(await (name ? control(name) : page).screenshot()),
     /** The screen, or one control, as a bitmap of device pixels. */
     look: async (name) => {
       await frames();
-      return readPng(await (name ? control(name) : page).screenshot());
+      return app.lookNow(name);
     },
   };
   return app;

@@ -1,5 +1,5 @@
 import {createStore} from '../../lib/store/store';
-import {png} from './bitmaps';
+import {digest, png} from './bitmaps';
 import {createMemoryDisk} from './memory-disk';
 
 export const idOf = (number) =>
@@ -28,4 +28,16 @@ export const storedData = async (artworks, more = () => {}) => {
   }
   await more(store);
   return disk.dump();
+};
+
+/** Every artwork's name, size and pixels, and whether its thumbnail agrees. */
+export const readGallery = async (store) => {
+  const gallery = {};
+  for (const {id, name} of store.artworks()) {
+    const pixels = digest(await store.loadBitmap(id));
+    const thumbnail = digest(await store.loadThumbnail(id));
+    gallery[id] =
+      `${name} ${pixels}${thumbnail === pixels ? '' : ', with a wrong thumbnail'}`;
+  }
+  return gallery;
 };

@@ -5,7 +5,13 @@ export const selectedProps = (role, selected) => ({
 });
 
 export const secondaryPressProps = (onPress) => ({
-  onLongPress: () => onPress(),
+  onLongPress: ({nativeEvent: {target}}) => {
+    // Lifting the finger would otherwise click on whatever this opens.
+    target.addEventListener('touchend', (event) => event.preventDefault(), {
+      once: true,
+    });
+    onPress();
+  },
   onContextMenu: (event) => {
     event.preventDefault();
     // A held finger raises this too, on top of the long press.

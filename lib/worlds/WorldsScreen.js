@@ -3,6 +3,7 @@ import {ScrollView, Text, View} from 'react-native';
 
 import Button from '../ui/Button';
 import Chip from '../ui/Chip';
+import EmptyState from '../ui/EmptyState';
 import Screen from '../ui/Screen';
 import {GAP, layout, raised, type} from '../ui/theme';
 import {tileStyles, tilingOf} from '../ui/tiling';
@@ -20,6 +21,7 @@ const styles = {
     padding: GAP,
   },
   name: {...type.strong, flex: 1, paddingTop: 4},
+  hint: {width: '100%'},
   customize: {position: 'absolute', right: GAP, bottom: GAP},
 };
 
@@ -54,6 +56,11 @@ const WorldsScreen = ({navigation}) => {
               />
             </View>
           ))}
+          {scenes.every(({scene}) => scene.builtIn) && (
+            <View style={styles.hint}>
+              <EmptyState text="No worlds of your own yet. Customize a scene, then duplicate it." />
+            </View>
+          )}
         </ScrollView>
       )}
     </Screen>

@@ -1,0 +1,216 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {AppState, Linking, Share} from 'react-native';
+
+import App from '../../App';
+import {createSession} from '../../lib/editor/session';
+import {disk} from '../../lib/platform/disk';
+import {
+  INK,
+  digest,
+  noise,
+  paintedCells,
+  readPng,
+  writePng,
+} from '../support/bitmaps';
+import {DOCUMENTS, device, killProcess} from '../support/stand-ins/device';
+import {idOf, openStore} from '../support/stores';
+
+// Touches are native here, so these tests paint through the editor's session.
+jest.mock('../../lib/editor/session', () => ({
+  createSession: jest.fn(
+    jest.requireActual('../../lib/editor/session').createSession,
+  ),
+}));
+
+const IPAD = {nativeEvent: {layout: {width: 1180, height: 820}}};
+const CAT = noise(8, 8, 1);
+
+// Nothing is laid out under Jest, so every view is told that it fills the screen.
+const layOut = () =>
+  act(async () =>
+    screen.UNSAFE_root.findAll(
+      ({type, props}) => type === 'View' && props.onLayout,
+    ).forEach(({props}) => props.onLayout({...IPAD, persist: () => {}})),
+  );
+
+const find = async (query, tries = 100) => {
+  await layOut();
+  try {
+    return query();
+  } catch (error) {
+    if (tries === 0) throw error;
+    await act(
+      () =>
+        new Promise((resolve) => {
+          setTimeout(resolve, 20);
+        }),
+    );
+    return find(query, tries - 1);
+  }
+};
+const seeText = (text) => find(() => screen.getByText(text));
+const control = (name) =>
+  find(() => screen.getByRole('button', {name, disabled: false}));
+const press = async (...names) => {
+  for (const name of names) {
+    const button = await control(name);
+    fireEvent.press(button);
+    await layOut();
+  }
+};
+
+const launch = async () => {
+  await (await openStore(disk)).createArtwork(idOf(1), 'Cat', CAT);
+  render(<App />);
+  await control('Cat');
+};
+
+const paintCorner = async () => {
+  await press('Cat');
+  await control('Fill');
+  const session = createSession.mock.results.at(-1).value;
+  const cell = {x: 0, y: 0};
+  act(() =>
+    session.run([
+      {type: 'busy'},
+      {type: 'press', cell},
+      {type: 'release', cell},
+      {type: 'idle'},
+    ]),
+  );
+  return session;
+};
+
+const storedCorner = () =>
+  device.files.get(`${DOCUMENTS}/art/${idOf(1)}.rgba`).readUInt32LE(0);
+const reported = () =>
+  JSON.parse(device.manifest.get('diagnostics') ?? '[]').map(({name}) => name);
+
+test('without photo permission, importing offers Settings', async () => {
+  device.photos.access = 'denied';
+  await launch();
+  await press('New', 'Import image');
+  await seeText('Allow photo access in Settings to import');
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('cancelling the picker is silent, and keeps the form', async () => {
+  await launch();
+  await press('New', 'Import image');
+  await control('Import image');
+  expect(screen.queryByText(/Settings|can't be imported/)).toBeNull();
+});
+
+test('a picked photo becomes an artwork in the editor', async () => {
+  device.photos.chosen = {bytes: writePng(noise(64, 32, 2, 255))};
+  await launch();
+  await press('New', 'Import image');
+  await control('Crop');
+  await press('Create');
+  await control('Fill');
+  expect(
+    paintedCells(createSession.mock.results.at(-1).value.bitmap()),
+  ).toHaveLength(32 * 16);
+});
+
+test('an export has the unsaved stroke, and says where it went or why not', async () => {
+  const share = jest.spyOn(Share, 'share');
+  await launch();
+  const session = await paintCorner();
+  device.freeSpace = 10;
+  await press('Menu', 'Export PNG', '×1', 'Export');
+  await seeText('Not enough space to export');
+  device.freeSpace = 1e10;
+  await press('Export');
+  await seeText('Saved to Photos');
+  expect(digest(readPng(device.photos.saved[0].bytes))).toBe(
+    digest(session.bitmap()),
+  );
+  expect(share).not.toHaveBeenCalled();
+});
+
+test('a failed save keeps the editor open, until "Try again" works', async () => {
+  await launch();
+  await paintCorner();
+  device.onWrite = () => Promise.reject(new Error('Disk full'));
+  await press('Back');
+  await seeText("Couldn't save. Try again");
+  await control('Export PNG');
+  device.onWrite = () => {};
+  await press('Try again', 'Back');
+  await control('New');
+  expect(storedCorner()).toBe(INK);
+});
+
+test('going to the background saves at once', async () => {
+  await launch();
+  await paintCorner();
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([name, listener]) => name === 'change' && listener('inactive'),
+    ),
+  );
+  expect(storedCorner()).toBe(INK);
+});
+
+test('a crashed screen saves the canvas, reports, and can start again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await launch();
+  const session = await paintCorner();
+  await act(async () => session.setTool('no such tool'));
+  await seeText('Something went wrong');
+  await waitFor(() => expect(reported()).toEqual(['screen-crashed']));
+  expect(storedCorner()).toBe(INK);
+  await press('Try again');
+  await control('Cat');
+  logged.mockRestore();
+});
+
+test('a fatal error ends the app only after the canvas is saved', async () => {
+  const seen = [];
+  const usual = globalThis.ErrorUtils.getGlobalHandler();
+  globalThis.ErrorUtils.setGlobalHandler(() =>
+    seen.push(storedCorner(), ...reported()),
+  );
+  await launch();
+  await paintCorner();
+  await act(async () =>
+    globalThis.ErrorUtils.getGlobalHandler()(new Error('Fatal'), true),
+  );
+  await waitFor(() => expect(seen).toEqual([INK, 'uncaught-error']));
+  screen.unmount();
+  globalThis.ErrorUtils.setGlobalHandler(usual);
+});
+
+test('data from a newer version gets a message', async () => {
+  device.manifest.set('format', '{"version":2}');
+  killProcess();
+  render(<App />);
+  expect(
+    await seeText('These drawings come from a newer version'),
+  ).toBeTruthy();
+});
+
+test('every other screen renders on iOS', async () => {
+  await launch();
+  await press("Today's Artwork");
+  await seeText('Cat');
+  await press('Close');
+  for (const [tab, name] of [
+    ['Diary', 'Next month'],
+    ['Customize', 'Fill icon'],
+    ['Worlds', 'Pond'],
+  ]) {
+    fireEvent.press(await find(() => screen.getByRole('tab', {name: tab})));
+    expect(await control(name)).toBeTruthy();
+  }
+  await press('Customize Space', 'Play', 'Close');
+  expect(await control('Rocket artwork')).toBeTruthy();
+});

@@ -1,0 +1,193 @@
+import fs from 'fs';
+import os from 'os';
+import path from 'path';
+import {crc32} from 'zlib';
+
+import {scaleNearest} from '../../lib/pixels/bitmap';
+import {
+  BLUE,
+  INK,
+  RED,
+  digest,
+  noise,
+  paintBitmap,
+  paintedCells,
+  readPng,
+  writePng,
+} from '../support/bitmaps';
+import {eventually, withBrowser} from '../support/browser';
+import {
+  chooseFile,
+  exportAt,
+  openInEditor,
+  pixelAt,
+} from '../support/browser-canvas';
+import {readArtwork, readRecords} from '../support/browser-storage';
+import {
+  allImages,
+  describeWithImages,
+  differenceOf,
+  expectedFit,
+  imagePath,
+  visibleColors,
+} from '../support/images';
+
+const launch = withBrowser();
+
+const SMALL = {density: 1, size: {width: 800, height: 640}};
+
+const importAs = async (app, name, file, choose) => {
+  await app.press('New');
+  await app.control('Name').fill(name);
+  await chooseFile(app, file);
+  await app.control('Crop').waitFor();
+  await choose();
+  await app.press('Create');
+  await app.control('Canvas').waitFor();
+  return app.leave(name);
+};
+
+test('an export at ×8 has hard edges, clear corners and the unsaved stroke', async () => {
+  const art = paintBitmap(16, 16, (x, y) =>
+    Math.min(x, y, 15 - x, 15 - y) < 2 ? 0 : RED,
+  );
+  const app = await openInEditor(launch, art, {
+    density: 1,
+    timezoneId: 'Pacific/Auckland',
+    prepare: (page) => page.clock.setFixedTime('2099-03-13T12:30:00Z'),
+  });
+  await app.hands.tap({x: 595, y: 415});
+  await app.press('Menu', 'Export PNG');
+  const {name, bytes} = await exportAt(app, 8);
+  await app.text('PNG downloaded').waitFor();
+  art.pixels[8 * 16 + 8] = INK;
+  expect(name).toBe('Art-2099-03-14.png');
+  expect(digest(readPng(bytes))).toBe(
+    digest(paintBitmap(128, 128, (x, y) => pixelAt(art, x >> 3, y >> 3))),
+  );
+});
+
+test('an export from the gallery imports as the same bytes, and its scale is remembered', async () => {
+  const art = noise(32, 32, 1);
+  const app = await openInEditor(launch, art, SMALL);
+  await app.leave('Art');
+  await app.menuOf('Art');
+  await app.press('Export PNG');
+  await exportAt(app, 16);
+  await app.menuOf('Art');
+  await app.press('Export PNG');
+  const {bytes} = await exportAt(app);
+  expect(digest(readPng(bytes))).toBe(digest(scaleNearest(art, 512, 512)));
+  const back = await importAs(app, 'Back again', bytes, () =>
+    app.type('Alpha threshold value', 0),
+  );
+  expect(digest(back)).toBe(digest(art));
+});
+
+test('the preview is the result: a crop can be dragged, and the palette limited', async () => {
+  const app = await launch({density: 1});
+  const noisy = noise(300, 100, 1, 255);
+  const photo = writePng(
+    paintBitmap(300, 100, (x, y) => (x < 200 ? pixelAt(noisy, x, y) : BLUE)),
+  );
+  const cropped = await importAs(app, 'Right', photo, async () => {
+    await app.press('Crop');
+    await app.text('Drag the picture to choose the crop').waitFor();
+    const {x, y} = await app.control('Import preview').boundingBox();
+    await app.hands.trace(
+      {x: x + 380, y: y + 200},
+      {x: x + 100, y: y + 200},
+      {x: x - 50, y: y + 200},
+    );
+    await eventually(async () =>
+      expect(pixelAt(await app.look('Import preview'), 5, 200)).toBe(BLUE),
+    );
+  });
+  expect(new Set(cropped.pixels)).toEqual(new Set([BLUE]));
+  const limited = await importAs(app, 'Few', photo, () =>
+    app.press('64', '16 colors'),
+  );
+  expect([limited.width, visibleColors(limited).size]).toEqual([64, 16]);
+});
+
+test('bad and oversized files are refused, and nothing is made', async () => {
+  const picture = writePng(noise(64, 64, 1));
+  const vast = Buffer.from(picture);
+  vast.writeUInt32BE(12001, 16);
+  vast.writeUInt32BE(10000, 20);
+  vast.writeUInt32BE(crc32(vast.subarray(12, 29)), 29);
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pixel-art-'));
+  const heavy = path.join(folder, 'heavy.png');
+  fs.writeFileSync(heavy, picture);
+  fs.truncateSync(heavy, 200e6 + 1);
+
+  const app = await launch(SMALL);
+  await app.press('New');
+  for (const [file, message] of [
+    [Buffer.alloc(0), "This image can't be imported"],
+    [
+      Buffer.from('Dear diary, today I drew a fish.'),
+      "This image can't be imported",
+    ],
+    [picture.subarray(0, 9000), "This image can't be imported"],
+    [vast, 'This image is over the limit of 120 megapixels'],
+    [heavy, 'This file is over the limit of 200 MB'],
+  ]) {
+    await chooseFile(app, file);
+    await app.text(message).waitFor();
+    await app.press('OK');
+  }
+  fs.rmSync(folder, {recursive: true});
+  expect(await readRecords(app.page, 'art')).toEqual([]);
+});
+
+describeWithImages('ordinary files, through the browser', () => {
+  // The PngSuite takes the same path as on iOS, where all of it is tested.
+  const groups = Object.entries(
+    allImages()
+      .filter((name) => !/heic|pngsuite\/(?!bas.6a)/.test(name))
+      .reduce(
+        (all, name) => ({
+          ...all,
+          [path.dirname(name)]: [...(all[path.dirname(name)] ?? []), name],
+        }),
+        {},
+      ),
+  );
+
+  test.each(groups)(
+    '%s match an independent decoder',
+    async (group, names) => {
+      const app = await launch(SMALL);
+      for (const name of names) {
+        const result = await importAs(app, name, imagePath(name), async () => {
+          await app.press('64');
+          await app.type('Alpha threshold value', 0);
+        });
+        const {worst, mean} = differenceOf(result, expectedFit(name, 64));
+        expect([name, worst <= 13, mean < 1]).toEqual([name, true, true]);
+      }
+    },
+    180000,
+  );
+
+  test('the fish has 142 clear cells and 6 colours', async () => {
+    const app = await launch(SMALL);
+    await importAs(app, 'Fish', imagePath('sprites/fish.png'), () =>
+      app.press('16'),
+    );
+    const fish = await readArtwork(app.page, 'Fish');
+    expect([256 - paintedCells(fish).length, visibleColors(fish).size]).toEqual(
+      [142, 6],
+    );
+  });
+
+  test('a browser that cannot read HEIC says so', async () => {
+    const app = await launch(SMALL);
+    await app.press('New');
+    await chooseFile(app, imagePath('derived/photo.heic'));
+    await eventually(async () =>
+      expect(await app.text(/can't read HEIC/).count()).toBe(1),
+    );
+  });
+});
