@@ -9,7 +9,6 @@ import {AppState, Linking, Share} from 'react-native';
 
 import App from '../../App';
 import {createSession} from '../../lib/editor/session';
-import {disk} from '../../lib/platform/disk';
 import {
   INK,
   digest,
@@ -18,58 +17,16 @@ import {
   readPng,
   writePng,
 } from '../support/bitmaps';
+import {control, find, launch, press, seeText} from '../support/native-app';
 import {DOCUMENTS, device, killProcess} from '../support/stand-ins/device';
-import {idOf, openStore} from '../support/stores';
+import {idOf} from '../support/stores';
 
 // Touches are native here, so these tests paint through the editor's session.
-jest.mock('../../lib/editor/session', () => ({
-  createSession: jest.fn(
-    jest.requireActual('../../lib/editor/session').createSession,
-  ),
-}));
-
-const IPAD = {nativeEvent: {layout: {width: 1180, height: 820}}};
-const CAT = noise(8, 8, 1);
-
-// Nothing is laid out under Jest, so every view is told that it fills the screen.
-const layOut = () =>
-  act(async () =>
-    screen.UNSAFE_root.findAll(
-      ({type, props}) => type === 'View' && props.onLayout,
-    ).forEach(({props}) => props.onLayout({...IPAD, persist: () => {}})),
-  );
-
-const find = async (query, tries = 100) => {
-  await layOut();
-  try {
-    return query();
-  } catch (error) {
-    if (tries === 0) throw error;
-    await act(
-      () =>
-        new Promise((resolve) => {
-          setTimeout(resolve, 20);
-        }),
-    );
-    return find(query, tries - 1);
-  }
-};
-const seeText = (text) => find(() => screen.getByText(text));
-const control = (name) =>
-  find(() => screen.getByRole('button', {name, disabled: false}));
-const press = async (...names) => {
-  for (const name of names) {
-    const button = await control(name);
-    fireEvent.press(button);
-    await layOut();
-  }
-};
-
-const launch = async () => {
-  await (await openStore(disk)).createArtwork(idOf(1), 'Cat', CAT);
-  render(<App />);
-  await control('Cat');
-};
+jest.mock('../../lib/editor/session', () =>
+  require('../support/spied').spied('../../lib/editor/session', [
+    'createSession',
+  ]),
+);
 
 const paintCorner = async () => {
   await press('Cat');

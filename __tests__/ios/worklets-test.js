@@ -1,0 +1,161 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import fs from 'fs';
+import {
+  GestureStateManager,
+  PointerType,
+  useManualGesture,
+  usePanGesture,
+  usePinchGesture,
+} from 'react-native-gesture-handler';
+import {
+  useAnimatedStyle,
+  useDerivedValue,
+  useFrameCallback,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+
+import {createSession} from '../../lib/editor/session';
+import {INK} from '../support/bitmaps';
+import {compileForHermes} from '../support/hermes';
+import {control, find, launch, press} from '../support/native-app';
+import {createUiRuntime} from '../support/ui-runtime';
+
+jest.mock('react-native-gesture-handler', () =>
+  require('../support/spied').spied('react-native-gesture-handler', [
+    'useManualGesture',
+    'usePanGesture',
+    'usePinchGesture',
+  ]),
+);
+jest.mock('../../lib/editor/session', () =>
+  require('../support/spied').spied('../../lib/editor/session', [
+    'createSession',
+  ]),
+);
+jest.mock('react-native-reanimated', () =>
+  require('../support/spied').spied('react-native-reanimated', [
+    'useAnimatedStyle',
+    'useDerivedValue',
+    'useFrameCallback',
+  ]),
+);
+
+const lastArgument = (spy) => spy.mock.calls.at(-1)[0];
+
+let mail;
+let ui;
+beforeEach(() => {
+  mail = [];
+  const post = ({remote}, ...args) =>
+    mail.push(() => remote(...JSON.parse(JSON.stringify(args))));
+  ui = createUiRuntime(
+    new Map([
+      [scheduleOnRN, post],
+      [GestureStateManager, {fail: () => {}}],
+    ]),
+  );
+});
+
+const deliverMail = () =>
+  act(async () => mail.splice(0).forEach((call) => call()));
+
+/** Runs every worklet that the screens have handed to Reanimated, and has Hermes compile them. */
+const runAllWorklets = () => {
+  const worklets = [useAnimatedStyle, useDerivedValue, useFrameCallback]
+    .flatMap((hook) => hook.mock.calls.splice(0).map(([worklet]) => worklet))
+    .map(ui.send);
+  const results = worklets.map((worklet) =>
+    worklet({timeSinceFirstFrame: 500}),
+  );
+  fs.mkdirSync('build/ios', {recursive: true});
+  fs.writeFileSync(
+    'build/ios/worklets.js',
+    [...ui.sources].map((code) => `(${code});`).join('\n'),
+  );
+  compileForHermes('build/ios/worklets.js', 'build/ios/worklets.hbc');
+  return results;
+};
+
+test('the check refuses a plain function, a typed array and a browser global', () => {
+  const plain = () => 1;
+  const cells = new Uint32Array(1);
+  const faulty = {
+    'not a worklet': () => {
+      'worklet';
+
+      return plain();
+    },
+    'typed array': () => {
+      'worklet';
+
+      return cells[0];
+    },
+    'global window': () => {
+      'worklet';
+
+      return window.innerWidth;
+    },
+  };
+  Object.entries(faulty).forEach(([fault, worklet]) =>
+    expect(() => ui.send(worklet)).toThrow(fault),
+  );
+});
+
+test('on a runtime of its own, the canvas zooms with no word from JavaScript, and the Pencil draws', async () => {
+  await launch();
+  await press('Cat');
+  await control('Fill');
+  const session = createSession.mock.results.at(-1).value;
+  const touches = ui.send(lastArgument(useManualGesture));
+  const uniforms = ui.send(lastArgument(useDerivedValue));
+  const event = (id, x, pointerType = PointerType.TOUCH) => ({
+    pointerType,
+    changedTouches: [{id, x, y: 410}],
+  });
+  const scale = () => uniforms().view[2];
+
+  const fitted = scale();
+  touches.onTouchesDown(event(0, 490));
+  touches.onTouchesDown(event(1, 690));
+  touches.onTouchesMove(event(0, 540));
+  touches.onTouchesMove(event(1, 640));
+  touches.onTouchesUp(event(0, 540));
+  touches.onTouchesCancel(event(1, 640));
+  expect(scale()).toBe(fitted / 2);
+  ui.send(lastArgument(usePinchGesture)).onUpdate({
+    focalX: 590,
+    focalY: 410,
+    scaleChange: 2,
+  });
+  ui.send(lastArgument(usePanGesture)).onUpdate({
+    x: 590,
+    y: 410,
+    changeX: 0,
+    changeY: 0,
+  });
+  expect(scale()).toBe(fitted);
+
+  touches.onTouchesDown(event(0, 400));
+  touches.onTouchesDown(event(1, 600, PointerType.STYLUS));
+  touches.onTouchesUp(event(1, 600));
+  await deliverMail();
+  expect(
+    [...session.bitmap().pixels].flatMap((cell, index) =>
+      cell === INK ? index : [],
+    ),
+  ).toEqual([36]);
+  expect(runAllWorklets()).toContainEqual({opacity: 0});
+});
+
+test('on a runtime of its own, every scene poses its actors', async () => {
+  await launch();
+  fireEvent.press(await find(() => screen.getByRole('tab', {name: 'Worlds'})));
+  for (const name of ['Sea', 'Pond', 'Space', 'Ghosts', 'Aquarium']) {
+    await press(name);
+    await control('Close');
+    const poses = runAllWorklets().filter((result) => result?.facing);
+    expect(poses.length).toBeGreaterThan(0);
+    expect(poses.flatMap(Object.values).every(Number.isFinite)).toBe(true);
+    await press('Close');
+  }
+});
