@@ -28,19 +28,21 @@ jest.mock('../../lib/editor/session', () =>
   ]),
 );
 
+const tapCorner = (session) =>
+  act(() =>
+    session.run(
+      ['busy', 'press', 'release', 'idle'].map((type) => ({
+        type,
+        cell: {x: 0, y: 0},
+      })),
+    ),
+  );
+
 const paintCorner = async () => {
   await press('Cat');
   await control('Fill');
   const session = createSession.mock.results.at(-1).value;
-  const cell = {x: 0, y: 0};
-  act(() =>
-    session.run([
-      {type: 'busy'},
-      {type: 'press', cell},
-      {type: 'release', cell},
-      {type: 'idle'},
-    ]),
-  );
+  tapCorner(session);
   return session;
 };
 
@@ -104,6 +106,20 @@ test('a failed save keeps the editor open, until "Try again" works', async () =>
   await press('Try again', 'Back');
   await control('New');
   expect(storedCorner()).toBe(INK);
+});
+
+test('a hex that is still being typed colours the very next stroke', async () => {
+  await launch();
+  const session = await paintCorner();
+  await press('Color');
+  fireEvent.changeText(screen.getByLabelText('Hex'), 'f00');
+  tapCorner(session);
+  expect(session.bitmap().pixels[0]).toBe(RED);
+
+  fireEvent.changeText(screen.getByLabelText('Hex'), '00f');
+  await press('Color');
+  tapCorner(session);
+  expect(session.bitmap().pixels[0]).toBe(BLUE);
 });
 
 test('going to the background saves at once', async () => {

@@ -160,7 +160,7 @@ test('the wheel and a trackpad pinch zoom at the pointer', async () => {
   expect([wheeled.view.scale, wheeled.cellUnder]).toEqual([41, {x: 7, y: 9}]);
   await app.page.keyboard.down('Control');
   for (let step = 0; step < 5; step++) await app.page.mouse.wheel(0, 4);
-  await pause(300);
+  await pause(500);
   const pinched = await readView(app, point);
   expect([pinched.sizes, pinched.cellUnder]).toEqual([
     [await zoomShown(app)],

@@ -149,7 +149,7 @@ test('the patches that the native path relies on are applied', () => {
         lines: part.match(/(?<=^\+(?!\+)).+/gm),
       })),
   );
-  expect(added).toHaveLength(5);
+  expect(added).toHaveLength(7);
   expect(
     added.filter(
       ({file, lines}) => !lines.every((line) => read(file).includes(line)),

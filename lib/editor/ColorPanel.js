@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
 import {memo, useEffect} from 'react';
-import {Keyboard, ScrollView, Text, View} from 'react-native';
+import {Keyboard, Text, View} from 'react-native';
 
 import {packColor} from '../pixels/bitmap';
 import {cssOf} from '../rules/color';
 import Choice from '../ui/Choice';
+import ScrollArea from '../ui/ScrollArea';
 import {useSetting} from '../ui/store-context';
 import {GAP, MARGIN, colors, raised, type} from '../ui/theme';
 import {useUpdateSettings} from '../ui/use-attempt';
@@ -44,7 +45,6 @@ const ColorPanel = ({session, panel: {wide, width, height}}) => {
   const recentColors = useSetting('recentColors');
   const cell = packColor(color);
 
-  // Touching the canvas ends any typing here, which applies what was typed.
   useEffect(() => session.onTouch(Keyboard.dismiss), [session]);
 
   const head = (
@@ -62,7 +62,7 @@ const ColorPanel = ({session, panel: {wide, width, height}}) => {
           value={mode}
           onChange={(colorMode) => updateSettings({colorMode})}
         />
-        <HexField color={color} onChange={session.setColor} />
+        <HexField session={session} color={color} />
       </View>
     </View>
   );
@@ -87,10 +87,7 @@ const ColorPanel = ({session, panel: {wide, width, height}}) => {
 
   return (
     <View style={[styles.panel, {width, height}]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, wide && styles.wide]}>
+      <ScrollArea contentContainerStyle={[styles.content, wide && styles.wide]}>
         {wide ? (
           <View style={styles.column}>
             {head}
@@ -101,7 +98,7 @@ const ColorPanel = ({session, panel: {wide, width, height}}) => {
         )}
         {channels}
         {!wide && recent}
-      </ScrollView>
+      </ScrollArea>
     </View>
   );
 };

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Text, TextInput, View} from 'react-native';
 
 import {HEX_HELP, hexOf, withHex} from '../rules/color';
@@ -12,16 +12,29 @@ const styles = {
   invalid: {borderColor: colors.danger},
 };
 
-const HexField = ({color, onChange}) => {
+const HexField = ({session, color}) => {
   // A draft belongs to the colour that it was typed over, and goes with it.
   const [typed, setTyped] = useState(null);
   const draft = typed?.over === color ? typed : null;
   const commit = () => {
     if (!draft) return;
     const next = withHex(color, draft.text);
-    if (next) onChange(next);
+    if (next) session.setColor(next);
     else setTyped({...draft, refused: true});
   };
+
+  // On iOS a blur comes after the touch that caused it, and never on closing.
+  const latest = useRef(commit);
+  latest.current = commit;
+  useEffect(() => {
+    const finish = () => latest.current();
+    const stop = session.onTouch(finish);
+    return () => {
+      stop();
+      finish();
+    };
+  }, [session]);
+
   return (
     <View style={styles.field}>
       <TextInput
@@ -48,7 +61,7 @@ const HexField = ({color, onChange}) => {
 
 HexField.propTypes = {
   color: PropTypes.object.isRequired,
-  onChange: PropTypes.func.isRequired,
+  session: PropTypes.object.isRequired,
 };
 
 export default HexField;

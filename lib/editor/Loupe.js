@@ -26,18 +26,14 @@ const styles = {
 };
 
 /** The colour being picked, shown above the finger that hides it. */
-const Loupe = ({session, view, density}) => {
+const Loupe = ({session}) => {
   const shown = useSharedValue(null);
 
   useEffect(
     () =>
       session.onSample((picked) =>
         shown.set(
-          picked && {
-            x: picked.cell.x + 0.5,
-            y: picked.cell.y + 0.5,
-            color: cssOf(unpackColor(picked.sample)),
-          },
+          picked && {...picked, color: cssOf(unpackColor(picked.sample))},
         ),
       ),
     [session, shown],
@@ -45,8 +41,7 @@ const Loupe = ({session, view, density}) => {
 
   const place = useAnimatedStyle(() => {
     if (!shown.value) return {opacity: 0};
-    const x = (view.value.x + shown.value.x * view.value.scale) / density;
-    const y = (view.value.y + shown.value.y * view.value.scale) / density;
+    const {x, y} = shown.value;
     return {
       opacity: 1,
       transform: [{translateX: x}, {translateY: Math.max(SIZE, y - LIFT)}],
@@ -67,8 +62,6 @@ const Loupe = ({session, view, density}) => {
 
 Loupe.propTypes = {
   session: PropTypes.object.isRequired,
-  view: PropTypes.object.isRequired,
-  density: PropTypes.number.isRequired,
 };
 
 export default Loupe;

@@ -115,7 +115,7 @@ const Workspace = ({session, size}) => {
           />
         </View>
       </KeyboardAvoidingView>
-      <Loupe session={session} view={view} density={density} />
+      <Loupe session={session} />
     </>
   );
 };

@@ -46,7 +46,7 @@ export const TOOLS = {
     press: ({drawing, color, showSample, picked}, start) => {
       const move = (cell) => {
         const sample = drawing.colorAt(cell);
-        showSample(sample === undefined ? null : {cell, sample});
+        showSample(sample === undefined ? null : {...cell.point, sample});
       };
       move(start);
       return {

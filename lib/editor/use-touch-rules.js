@@ -8,7 +8,7 @@ import {useSetting} from '../ui/store-context';
 import {TOOLS} from './tools';
 import {useSessionState} from './use-session-state';
 
-const REST_MS = 120;
+const REST_MS = 200;
 const DESK_INPUTS = ['glide', 'notch'];
 
 /**

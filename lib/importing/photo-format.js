@@ -5,7 +5,7 @@
  */
 
 const HEAD_BYTES = 32;
-const SEARCH_BYTES = 65536;
+const SEARCH_BYTES = 8192;
 const START_OF_SCAN = 0xda;
 
 const textOf = (bytes) => String.fromCharCode.apply(null, bytes);

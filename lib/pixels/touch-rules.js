@@ -109,9 +109,15 @@ const endGesture = (state, commands) => {
   commands.push({type: 'idle'});
 };
 
+/** The cell under a touch, which also remembers the point that it was touched at. */
+const cellUnder = (state, {x, y}) => ({
+  ...cellAt(state.stage, state.view, {x, y}),
+  point: {x, y},
+});
+
 const pressInk = (state, touch, commands) => {
   touch.role = 'ink';
-  touch.cell = cellAt(state.stage, state.view, touch);
+  touch.cell = cellUnder(state, touch);
   commands.push({type: 'press', cell: touch.cell});
 };
 
@@ -173,7 +179,7 @@ const follow = (state, touch, {x, y}, commands) => {
   state.gesture.travel = Math.max(state.gesture.travel, touch.travel);
   if (touch.role === 'view') steer(state);
   if (touch.role !== 'ink') return;
-  const cell = cellAt(state.stage, state.view, touch);
+  const cell = cellUnder(state, touch);
   if (cell.x === touch.cell.x && cell.y === touch.cell.y) return;
   touch.cell = cell;
   commands.push({type: 'move', cell});

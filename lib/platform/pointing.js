@@ -24,6 +24,7 @@ export const useDeskInput = (touches, {feed}) => {
     () => ({
       pan: {
         enableTrackpadTwoFingerGesture: true,
+        cancelsJSResponder: false,
         onUpdate: ({x, y, changeX, changeY}) => {
           'worklet';
 
@@ -31,6 +32,7 @@ export const useDeskInput = (touches, {feed}) => {
         },
       },
       pinch: {
+        cancelsJSResponder: false,
         onUpdate: ({focalX, focalY, scaleChange}) => {
           'worklet';
 

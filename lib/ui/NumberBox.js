@@ -17,17 +17,18 @@ const styles = {
 /** A slider's value, which can also be typed exactly. */
 const NumberBox = ({name, value, onChange}) => {
   const [draft, setDraft] = useState(null);
-  const commit = () => {
-    const text = draft?.trim().replace(',', '.');
-    if (/^\d*\.?\d+$/.test(text)) onChange(Number(text));
-    setDraft(null);
+  // Applied as it is typed, since on iOS a tap on a button blurs no field.
+  const take = (text) => {
+    const number = text.trim().replace(',', '.');
+    setDraft(text);
+    if (/^\d*\.?\d+$/.test(number)) onChange(Number(number));
   };
   return (
     <TextInput
       aria-label={name}
       value={draft ?? String(value)}
-      onChangeText={setDraft}
-      onBlur={commit}
+      onChangeText={take}
+      onBlur={() => setDraft(null)}
       inputMode="decimal"
       maxFontSizeMultiplier={1.2}
       selectTextOnFocus

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import {useRef} from 'react';
-import {Text, View} from 'react-native';
+import {Keyboard, Text, View} from 'react-native';
 
 import {clamp} from '../pixels/clamp';
 import {adjustableProps, gradientStyle} from '../platform/controls';
@@ -63,6 +63,7 @@ const RangeInput = ({
     onSettle?.();
   };
   const drag = useDrag({
+    onStart: Keyboard.dismiss,
     onDrag: ({x}) =>
       change(min + ((x - KNOB / 2) / (width.current - KNOB)) * (max - min)),
     onEnd: onSettle,

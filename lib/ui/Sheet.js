@@ -2,7 +2,6 @@ import PropTypes from 'prop-types';
 import {
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   Text,
   View,
   useWindowDimensions,
@@ -11,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {dismissProps} from '../platform/controls';
 import Chip from './Chip';
+import ScrollArea from './ScrollArea';
 import {GAP, MARGIN, colors, layout, raised, type} from './theme';
 
 const USUAL_WIDTH = 440;
@@ -73,13 +73,9 @@ const Sheet = ({
           {title}
         </Text>
         {scrolls ? (
-          <ScrollView
-            style={styles.scroll}
-            contentContainerStyle={styles.body}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled">
+          <ScrollArea style={styles.scroll} contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           children
         )}

@@ -1,32 +1,45 @@
-import {useRef} from 'react';
+import {useContext, useRef} from 'react';
 
 import {draggable} from '../platform/controls';
+import {HoldScrollContext} from './ScrollArea';
 
 /**
- * The props and style of a view that is dragged. `onDrag` gets where the touch is within
- * the view and how far it has come. Its children must ignore pointer events.
+ * The props and style of a view that is dragged. `onDrag` gets where the touch
+ * is within the view and how far it has come. Children must ignore touches.
  */
 export const useDrag = ({onStart, onDrag, onEnd}) => {
+  const holdScroll = useContext(HoldScrollContext);
   const start = useRef(null);
-  const drag = ({nativeEvent: {pageX, pageY}}) => {
-    const [dx, dy] = [pageX - start.current.pageX, pageY - start.current.pageY];
-    onDrag({x: start.current.locationX + dx, dx, dy});
+
+  // A responder hears of every touch on the screen, so it follows only its own.
+  const drag = ({nativeEvent}) => {
+    const {identifier, pageX, pageY, locationX} = start.current;
+    const touch = nativeEvent.changedTouches.find(
+      (each) => each.identifier === identifier,
+    );
+    if (!touch) return;
+    const [dx, dy] = [touch.pageX - pageX, touch.pageY - pageY];
+    onDrag({x: locationX + dx, dx, dy});
   };
+  const end = () => {
+    holdScroll(false);
+    onEnd?.();
+  };
+
   const props = {
     ...draggable.props,
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant: (event) => {
-      const {pageX, pageY, locationX} = event.nativeEvent;
-      start.current = {pageX, pageY, locationX};
+      const {identifier, pageX, pageY, locationX} = event.nativeEvent;
+      start.current = {identifier, pageX, pageY, locationX};
+      holdScroll(true);
       onStart?.();
       drag(event);
-      // Keeps a scroll view around it from taking the touch.
-      return true;
     },
     onResponderMove: drag,
-    onResponderRelease: () => onEnd?.(),
-    onResponderTerminate: () => onEnd?.(),
+    onResponderRelease: end,
+    onResponderTerminate: end,
   };
   return {props, style: draggable.style};
 };

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
 import {newId} from '../rules/ids';
 import {nameOfCopy} from '../rules/names';
@@ -8,6 +8,7 @@ import Chip from '../ui/Chip';
 import NameSheet from '../ui/NameSheet';
 import Question from '../ui/Question';
 import Screen from '../ui/Screen';
+import ScrollArea from '../ui/ScrollArea';
 import {useAsk} from '../ui/sheets';
 import {useStore} from '../ui/store-context';
 import {layout} from '../ui/theme';
@@ -92,7 +93,7 @@ const SceneEditorScreen = ({navigation, route}) => {
         />
       }>
       {() => (
-        <ScrollView
+        <ScrollArea
           automaticallyAdjustKeyboardInsets
           contentContainerStyle={styles.page}>
           <ArtworkRow
@@ -118,7 +119,7 @@ const SceneEditorScreen = ({navigation, route}) => {
               <Chip name="Delete world" tone="danger" onPress={remove} />
             )}
           </View>
-        </ScrollView>
+        </ScrollArea>
       )}
     </Screen>
   );
