@@ -10,7 +10,9 @@ import {AppState, Linking, Share} from 'react-native';
 import App from '../../App';
 import {createSession} from '../../lib/editor/session';
 import {
+  BLUE,
   INK,
+  RED,
   digest,
   noise,
   paintedCells,

@@ -14,7 +14,12 @@ import {
   pixelAt,
   runsAlong,
 } from '../support/browser-canvas';
-import {readArtwork, readRecords, readStored} from '../support/browser-storage';
+import {
+  failWrites,
+  readArtwork,
+  readRecords,
+  readStored,
+} from '../support/browser-storage';
 import {idOf, storedData} from '../support/stores';
 
 const launch = withBrowser();
@@ -29,17 +34,6 @@ const names = async (app) =>
       .locator('..')
       .allInnerTexts()
   ).map((text) => text.split('\n')[0]);
-
-/** Makes IndexedDB refuse writes, as a full disk does, or take them again. */
-const failWrites = (page, failing) =>
-  page.evaluate((fails) => {
-    window.realPut ??= IDBObjectStore.prototype.put;
-    IDBObjectStore.prototype.put = fails
-      ? () => {
-          throw new DOMException('Full', 'QuotaExceededError');
-        }
-      : window.realPut;
-  }, failing);
 
 test('a long press renames and duplicates, and the newest edit comes first', async () => {
   const app = await launch({

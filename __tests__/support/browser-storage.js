@@ -51,3 +51,14 @@ export const readArtwork = async (page, name) => {
     record,
   );
 };
+
+/** Makes IndexedDB refuse writes, as a full disk does, or take them again. */
+export const failWrites = (page, failing) =>
+  page.evaluate((fails) => {
+    window.realPut ??= IDBObjectStore.prototype.put;
+    IDBObjectStore.prototype.put = fails
+      ? () => {
+          throw new DOMException('Full', 'QuotaExceededError');
+        }
+      : window.realPut;
+  }, failing);

@@ -1,5 +1,5 @@
 const RGB = 0xffffff;
-const REFINING_ROUNDS = 10;
+const REFINING_ROUNDS = 7;
 // Moving each centre past its mean gets closer in the same rounds.
 const OVERSHOOT = 1.8;
 

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {useDeferredValue} from 'react';
 import {Text, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -25,12 +26,14 @@ const Screen = ({title, background, onBack, actions, children}) => {
   const {top, left, right, bottom} = useSafeAreaInsets();
   const [whole, onWholeLayout] = useSize();
   const [room, onRoomLayout] = useSize();
+  // A background needs a canvas, which is slow to start. The screen comes first.
+  const backdrop = useDeferredValue(room && whole);
   const margins = {marginLeft: left, marginRight: right};
   return (
     <View style={styles.screen} onLayout={onWholeLayout}>
-      {background && whole && (
+      {background && backdrop && (
         <View style={layout.cover}>
-          <SlotArt slotKey={background} {...whole} />
+          <SlotArt slotKey={background} {...backdrop} />
         </View>
       )}
       <View style={[styles.header, margins, {marginTop: top}]}>
