@@ -155,21 +155,17 @@ describeWithImages('ordinary files, through the browser', () => {
       ),
   );
 
-  test.each(groups)(
-    '%s match an independent decoder',
-    async (group, names) => {
-      const app = await launch(SMALL);
-      for (const name of names) {
-        const result = await importAs(app, name, imagePath(name), async () => {
-          await app.press('64');
-          await app.type('Alpha threshold value', 0);
-        });
-        const {worst, mean} = differenceOf(result, expectedFit(name, 64));
-        expect([name, worst <= 13, mean < 1]).toEqual([name, true, true]);
-      }
-    },
-    180000,
-  );
+  test.each(groups)('%s match an independent decoder', async (group, names) => {
+    const app = await launch(SMALL);
+    for (const name of names) {
+      const result = await importAs(app, name, imagePath(name), async () => {
+        await app.press('64');
+        await app.type('Alpha threshold value', 0);
+      });
+      const {worst, mean} = differenceOf(result, expectedFit(name, 64));
+      expect([name, worst <= 13, mean < 1]).toEqual([name, true, true]);
+    }
+  });
 
   test('the fish has 142 clear cells and 6 colours', async () => {
     const app = await launch(SMALL);

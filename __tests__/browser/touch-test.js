@@ -37,6 +37,7 @@ beforeEach(async () => {
   now = Date.now() + 60000;
   app = await openInEditor(launch, ART, {
     density: 1,
+    holds: expect.getState().currentTestName.startsWith('holding still'),
     prepare: (page) => page.clock.setFixedTime(now),
   });
   ({at, view: fitted} = await readView(app));
@@ -191,7 +192,19 @@ test('scrolling and space-drag pan, a click paints, and the keyboard undoes', as
   expect(await marks()).toEqual(['1,1', '2,2']);
 });
 
-test.each([PORTRAIT, SPLIT_VIEW])(
+test('a tap on a disabled button, or between two, paints nothing under it', async () => {
+  await app.hands.land(spread(MIDDLE, 100));
+  await app.hands.slide(spread(MIDDLE, 300));
+  await app.hands.lift();
+  for (const name of ['Redo', 'Preview']) {
+    const {x, y} = await app.control(name).boundingBox();
+    await app.hands.tap({x: x + 20, y: y + 20});
+    await app.hands.tap({x: x - 4, y: y + 20});
+  }
+  expect(await marks()).toEqual([]);
+});
+
+test.each([PORTRAIT, SPLIT_VIEW, {width: 600, height: 820}])(
   'at %j the art refits, centred and clear of every control',
   async (size) => {
     await app.page.setViewportSize(size);

@@ -117,7 +117,7 @@ test('autolinking finds a pod for each native library', () => {
   );
   expect(linked.map(({name}) => name).sort()).toEqual(NATIVE);
   expect(project.ios.xcodeProject.name).toMatch(/^PixelArtDrawing\./);
-}, 180000);
+});
 
 test('codegen writes the glue of each native library', () => {
   const output = 'build/codegen';
@@ -137,7 +137,7 @@ test('codegen writes the glue of each native library', () => {
       JSON.parse(read(`node_modules/${name}/package.json`)).codegenConfig.name,
   );
   expect(specs.filter((spec) => !written.includes(spec))).toEqual([]);
-}, 180000);
+});
 
 test('the patches that the native path relies on are applied', () => {
   const added = fs.readdirSync('patches').flatMap((name) =>

@@ -1,5 +1,6 @@
 import path from 'path';
 
+import {HOLD_MS} from '../../lib/pixels/touch-rules';
 import {launchChromium} from '../../scripts/programs';
 import {serveFolder} from '../../scripts/static-site';
 import {readPng} from './bitmaps';
@@ -107,6 +108,13 @@ export const driveApp = async (page, url) => {
   return app;
 };
 
+// On a busy machine a tap can last as long as a hold, so most tests have none.
+const postponeTimersOf = (ms) => {
+  const real = window.setTimeout;
+  window.setTimeout = (callback, delay, ...rest) =>
+    real(callback, delay === ms ? 100 * ms : delay, ...rest);
+};
+
 /** Serves the built site to a browser, where `launch` starts fresh installs. */
 export const startBrowser = async (args) => {
   const browser = await launchChromium(args);
@@ -118,7 +126,7 @@ export const startBrowser = async (args) => {
     prepare,
     size = LANDSCAPE,
     density = 2,
-    start = true,
+    holds = false,
     ...options
   } = {}) => {
     const context = await browser.newContext({
@@ -143,8 +151,9 @@ export const startBrowser = async (args) => {
       await writeStored(page, stored);
     }
     await prepare?.(page);
+    if (!holds) await page.addInitScript(postponeTimersOf, HOLD_MS);
     const app = await driveApp(page, url);
-    if (start) await app.restart();
+    await app.restart();
     return app;
   };
 

@@ -12,9 +12,9 @@ import {TOOLS} from './tools';
 import {useSessionState} from './use-session-state';
 
 const styles = {
-  bar: {...layout.row, justifyContent: 'flex-end'},
-  stacked: {flexDirection: 'column', alignItems: 'stretch'},
-  grow: {flexGrow: 1, pointerEvents: 'none'},
+  bar: {...layout.row, alignSelf: 'flex-end', maxWidth: '100%'},
+  stacked: {gap: GAP},
+  ends: {...layout.row, justifyContent: 'space-between'},
   color: {...raised, ...layout.row, paddingHorizontal: GAP},
   open: {backgroundColor: colors.ink},
   hex: {...type.mono, fontSize: 15},
@@ -104,20 +104,20 @@ const Toolbar = ({session, compact, panelOpen, onTogglePanel, onFit}) => {
     />
   ));
 
+  // A row takes touches, so a near miss or a disabled button never paints.
   return compact ? (
-    <View style={[styles.bar, passThrough, styles.stacked]}>
-      <View style={[styles.bar, passThrough]}>
+    <View style={[styles.stacked, passThrough]}>
+      <View style={[styles.ends, passThrough]}>
         {fit}
-        <View style={styles.grow} />
         {swatch}
       </View>
-      <View style={[styles.bar, passThrough]}>
+      <View style={layout.row} collapsable={false}>
         {history}
         {tools}
       </View>
     </View>
   ) : (
-    <View style={[styles.bar, passThrough]}>
+    <View style={styles.bar} collapsable={false}>
       {fit}
       {history}
       {tools}

@@ -17,8 +17,9 @@ const SWITCHES = [
 ];
 
 const styles = {
-  bar: {...layout.row},
   title: {flex: 1, flexDirection: 'row', pointerEvents: 'none'},
+  // This takes touches, so that a near miss never paints.
+  switches: layout.row,
   tight: {gap: 6},
 };
 
@@ -33,7 +34,7 @@ const TopBar = ({name, compact, labelled, onBack, onMenu}) => {
     if (!labelled) announce(`${each.name} is ${on ? 'on' : 'off'}`);
   };
   return (
-    <View style={[styles.bar, passThrough, compact && styles.tight]}>
+    <View style={[layout.row, passThrough, compact && styles.tight]}>
       <Chip name="Back" glyph="left" onPress={onBack} />
       <View style={styles.title}>
         {!compact && (
@@ -48,18 +49,22 @@ const TopBar = ({name, compact, labelled, onBack, onMenu}) => {
           </Plate>
         )}
       </View>
-      {SWITCHES.map((each) => (
-        <Chip
-          key={each.name}
-          small
-          name={each.name}
-          glyph={each.glyph}
-          label={labelled ? each.name : null}
-          selected={settings[each.setting]}
-          onPress={() => toggle(each)}
-        />
-      ))}
-      <Chip name="Menu" glyph="menu" onPress={onMenu} />
+      <View
+        style={[styles.switches, compact && styles.tight]}
+        collapsable={false}>
+        {SWITCHES.map((each) => (
+          <Chip
+            key={each.name}
+            small
+            name={each.name}
+            glyph={each.glyph}
+            label={labelled ? each.name : null}
+            selected={settings[each.setting]}
+            onPress={() => toggle(each)}
+          />
+        ))}
+        <Chip name="Menu" glyph="menu" onPress={onMenu} />
+      </View>
     </View>
   );
 };

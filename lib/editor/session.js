@@ -1,5 +1,5 @@
 import {CLEAR} from '../pixels/bitmap';
-import {createDrawing} from '../pixels/drawing';
+import {createDrawing} from '../pixels/editing';
 import {colorOfCell, withRecent} from '../rules/color';
 import {TOOLS} from './tools';
 

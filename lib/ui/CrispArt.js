@@ -1,9 +1,9 @@
-import {Canvas, Image as SkiaImage} from '@shopify/react-native-skia';
+import {Canvas} from '@shopify/react-native-skia';
 import PropTypes from 'prop-types';
 import {memo, useMemo} from 'react';
 import {Image, PixelRatio, View} from 'react-native';
 
-import {NEAREST} from '../paint/image';
+import NearestImage from '../paint/NearestImage';
 import {encodePng} from '../paint/png';
 import {useSkiaImage} from '../paint/use-skia-image';
 import {scaleNearest} from '../pixels/bitmap';
@@ -40,15 +40,12 @@ const LargeArt = ({bitmap, square, frame, box}) => {
   );
   return (
     <Canvas style={box} colorSpace="srgb">
-      <SkiaImage
+      <NearestImage
         image={image}
         x={frame.left}
         y={frame.top}
         width={frame.width}
         height={frame.height}
-        fit="fill"
-        sampling={NEAREST}
-        antiAlias={false}
       />
     </Canvas>
   );

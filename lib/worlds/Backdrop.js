@@ -1,7 +1,8 @@
-import {Fill, Image, ImageShader} from '@shopify/react-native-skia';
+import {Fill, ImageShader} from '@shopify/react-native-skia';
 import PropTypes from 'prop-types';
 import {useDerivedValue} from 'react-native-reanimated';
 
+import NearestImage from '../paint/NearestImage';
 import {NEAREST} from '../paint/image';
 import {useSkiaImage} from '../paint/use-skia-image';
 import {starShiftAt} from '../rules/motion';
@@ -57,15 +58,12 @@ const Backdrop = ({
   return (
     <>
       <Fill color={colors.night} />
-      <Image
+      <NearestImage
         image={image}
         x={start(width, bitmap.width)}
         y={start(height, bitmap.height)}
         width={(bitmap.width * scale) / density}
         height={(bitmap.height * scale) / density}
-        fit="fill"
-        sampling={NEAREST}
-        antiAlias={false}
       />
       {hasStars &&
         STAR_DEPTHS.map((depth) => (

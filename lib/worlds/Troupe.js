@@ -1,8 +1,8 @@
-import {Group, Image} from '@shopify/react-native-skia';
+import {Group} from '@shopify/react-native-skia';
 import PropTypes from 'prop-types';
 import {useDerivedValue} from 'react-native-reanimated';
 
-import {NEAREST} from '../paint/image';
+import NearestImage from '../paint/NearestImage';
 import {useSkiaImage} from '../paint/use-skia-image';
 import {poseAt} from '../rules/motion';
 
@@ -27,15 +27,12 @@ const Actor = ({image, clock, templateKey, speed, actor, screen}) => {
   });
   return (
     <Group transform={transform} opacity={opacity}>
-      <Image
+      <NearestImage
         image={image}
         x={0}
         y={0}
         width={actor.width}
         height={actor.height}
-        fit="fill"
-        sampling={NEAREST}
-        antiAlias={false}
       />
     </Group>
   );

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {CLEAR, copyBitmap, createBitmap} from '../../lib/pixels/bitmap';
-import {HISTORY_STEPS, createDrawing} from '../../lib/pixels/drawing';
+import {HISTORY_STEPS, createDrawing} from '../../lib/pixels/editing';
 import {floodFill} from '../../lib/pixels/fill';
 import {parseSprite} from '../../lib/pixels/sprite';
 import {
