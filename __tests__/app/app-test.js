@@ -124,6 +124,17 @@ test('a hex that is still being typed colours the very next stroke', async () =>
   expect(session.bitmap().pixels[0]).toBe(BLUE);
 });
 
+test("a slider's typed value applies at once, and gives way to a later colour", async () => {
+  await launch();
+  const session = await paintCorner();
+  await press('Color');
+  fireEvent.changeText(screen.getByLabelText('Hue value'), '012');
+  expect(session.state().color.h).toBe(12);
+  expect(screen.getByLabelText('Hue value').props.value).toBe('012');
+  await press('Recent #FF1654');
+  expect(screen.getByLabelText('Hue value').props.value).toBe('344');
+});
+
 test('going to the background saves at once', async () => {
   await launch();
   await paintCorner();

@@ -4,6 +4,7 @@ import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 
 import {HOLD_MS, applyInput, restingState} from '../pixels/touch-rules';
 import {fitView} from '../pixels/viewport';
+import {showView} from '../platform/pointing';
 import {useSetting} from '../ui/store-context';
 import {TOOLS} from './tools';
 import {useSessionState} from './use-session-state';
@@ -31,7 +32,7 @@ export const useTouchRules = (session, stage) => {
       const {state} = own;
       const before = state.view;
       const commands = applyInput(state, input);
-      if (state.view !== before) view.value = state.view;
+      if (state.view !== before) showView(view, state.view);
       const zoom = state.view.scale / state.stage.density;
       if (
         zoom !== own.zoom &&

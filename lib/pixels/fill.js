@@ -1,17 +1,12 @@
-// Shorter runs are painted quicker cell by cell than by a call.
-const LONG_RUN = 8;
-
 // A span of one row packs into an integer: its start, its end, and a flag.
 const UPWARD = 1 << 15;
 const END_BITS = UPWARD - 1;
-
-let counting = new Uint16Array(0);
 
 /**
  * Fills the 4-connected area of one exact colour, and gives its patch, or null
  * if nothing changes.
  *
- * Hermes interprets, so this reads few cells and calls little. It takes a run
+ * Hermes interprets, so this reads few cells and calls nothing. It takes a run
  * of a row at a time, goes on to the next row, and looks back at the last one
  * only where the run overhangs the span that led to it.
  */
@@ -24,8 +19,6 @@ export const floodFill = ({width, pixels}, start, color) => {
   const target = old | 0;
   const paint = color | 0;
   const count = cells.length;
-  if (counting.length < count)
-    counting = new Uint16Array(count).map((_, index) => index);
   const indices = new Uint16Array(count);
   const spans = new Int32Array(2 * count + 2);
   let filled = 0;
@@ -44,26 +37,23 @@ export const floodFill = ({width, pixels}, start, color) => {
         const rowStart = right - (right % width);
         const rowEnd = rowStart + width;
         let left = right;
-        while (left > rowStart && cells[left - 1] === target) left--;
-        do right++;
-        while (right < rowEnd && cells[right] === target);
+        do {
+          cells[right] = paint;
+          indices[filled++] = right++;
+        } while (cells[right] === target && right < rowEnd);
+        // Further in, the cell before this run has already failed to match.
+        if (left === from) {
+          while (cells[left - 1] === target && left > rowStart) {
+            cells[--left] = paint;
+            indices[filled++] = left;
+          }
+        }
 
         const run = (left << 16) + right;
         const overhangs = left < from || right > end;
         if (overhangs || !(span & UPWARD)) spans[pending++] = run + down;
         if ((overhangs || span & UPWARD) && rowStart > 0)
           spans[pending++] = run - down + UPWARD;
-
-        if (right - left > LONG_RUN) {
-          cells.fill(paint, left, right);
-          indices.set(counting.subarray(left, right), filled);
-          filled += right - left;
-        } else {
-          do {
-            cells[left] = paint;
-            indices[filled++] = left++;
-          } while (left < right);
-        }
       }
     }
   }

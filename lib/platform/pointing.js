@@ -15,6 +15,13 @@ export const kindOfTouch = ({pointerType}) => {
   return KINDS[pointerType] ?? 'finger';
 };
 
+/** iOS sends all the fingers' moves together, and draws once a frame. */
+export const showView = (shared, view) => {
+  'worklet';
+
+  shared.value = view;
+};
+
 /**
  * Adds a trackpad's scroll and pinch to the canvas's gesture. Fingers set off
  * these recognisers too, but the rules ignore them while any touch is down.

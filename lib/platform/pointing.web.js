@@ -12,6 +12,19 @@ let landed = 'finger';
 
 export const kindOfTouch = () => landed;
 
+const waitingViews = new Map();
+
+/** A browser sends each finger's move by itself, and Skia would draw for each. */
+export const showView = (shared, view) => {
+  if (!waitingViews.has(shared)) {
+    requestAnimationFrame(() => {
+      shared.value = waitingViews.get(shared);
+      waitingViews.delete(shared);
+    });
+  }
+  waitingViews.set(shared, view);
+};
+
 const kindOf = ({pointerType, button}, spaceHeld) => {
   if (pointerType === 'touch') return 'finger';
   if (spaceHeld || (pointerType === 'mouse' && button !== 0)) return 'grab';

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {memo} from 'react';
 
 import CrispArt from './CrispArt';
 import {useThumbnail} from './use-thumbnail';
@@ -14,4 +15,4 @@ ArtworkView.propTypes = {
   fallback: PropTypes.object,
 };
 
-export default ArtworkView;
+export default memo(ArtworkView);

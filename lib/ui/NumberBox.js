@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {TextInput} from 'react-native';
 
 import {TOUCH_TARGET, type} from './theme';
@@ -17,9 +17,19 @@ const styles = {
 /** A slider's value, which can also be typed exactly. */
 const NumberBox = ({name, value, onChange}) => {
   const [draft, setDraft] = useState(null);
+  const justTyped = useRef(false);
+  // A value that comes from elsewhere replaces what was typed.
+  useEffect(() => {
+    if (!justTyped.current) setDraft(null);
+  }, [value]);
+  useEffect(() => {
+    justTyped.current = false;
+  });
+
   // Applied as it is typed, since on iOS a tap on a button blurs no field.
   const take = (text) => {
     const number = text.trim().replace(',', '.');
+    justTyped.current = true;
     setDraft(text);
     if (/^\d*\.?\d+$/.test(number)) onChange(Number(number));
   };

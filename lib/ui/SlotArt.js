@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {memo} from 'react';
 
 import ArtworkView from './ArtworkView';
 import {builtInArt} from './built-in-art';
@@ -23,4 +24,4 @@ SlotArt.propTypes = {
   ink: PropTypes.string,
 };
 
-export default SlotArt;
+export default memo(SlotArt);
