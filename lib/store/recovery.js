@@ -72,7 +72,9 @@ export const recover = async ({
   }
 
   const applyStash = async () => {
-    for (const entry of restore(stashSchema, stash.read()) ?? []) {
+    const entries = restore(stashSchema, stash.read());
+    if (!entries) return;
+    for (const entry of entries) {
       const record = artworks.find(entry.id);
       const bitmap = pixelsFromText(entry.pixels, entry);
       if (record && bitmap && entry.at >= record.updatedAt) {
