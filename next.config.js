@@ -1,6 +1,8 @@
 module.exports = {
   output: 'export',
+  // Next would otherwise write files of its own into the project.
   agentRules: false,
+  experimental: {agentUpgrade: false},
   devIndicators: false,
   images: {disableStaticImages: true},
   outputFileTracingRoot: __dirname,

@@ -5,11 +5,13 @@ export const selectedProps = (role, selected) => ({
 });
 
 export const secondaryPressProps = (onPress) => ({
-  onLongPress: ({nativeEvent: {target}}) => {
+  onLongPress: ({nativeEvent: {target, type}}) => {
     // Lifting the finger would otherwise click on whatever this opens.
-    target.addEventListener('touchend', (event) => event.preventDefault(), {
-      once: true,
-    });
+    if (type === 'touchstart') {
+      target.addEventListener('touchend', (event) => event.preventDefault(), {
+        once: true,
+      });
+    }
     onPress();
   },
   onContextMenu: (event) => {
