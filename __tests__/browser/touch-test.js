@@ -48,6 +48,8 @@ test('ink shows at touch-down, and a flick of two samples is one connected step'
   expect((await readView(app, at(3, 3))).cellUnder).toBeNull();
   await app.hands.pencil.lift(at(3, 3));
   await app.press('Undo', 'Pencil only');
+  // A switch reaches the touch rules on the next frame.
+  await app.frames();
   await app.hands.draw(at(0, 0), at(31, 10));
   await app.hands.draw(at(0, 20), at(31, 30));
   await app.press('Undo');
