@@ -1,10 +1,9 @@
 import {Skia} from '@shopify/react-native-skia';
 
-import {CHECKER_LEVELS} from '../pixels/checker';
+import {CHECKER_LEVELS, CHECKER_POINTS} from '../pixels/checker';
 import {clamp} from '../pixels/clamp';
 
 const GRID_FADE = {from: 3, to: 6};
-const CHECKER_POINTS = 6;
 
 const [LIGHT, DARK] = CHECKER_LEVELS;
 

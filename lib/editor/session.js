@@ -1,18 +1,8 @@
 import {CLEAR} from '../pixels/bitmap';
 import {createDrawing} from '../pixels/editing';
 import {colorOfCell, withRecent} from '../rules/color';
+import {createSignal} from '../store/signal';
 import {TOOLS} from './tools';
-
-const createSignal = () => {
-  const listeners = new Set();
-  return {
-    emit: (value) => listeners.forEach((listener) => listener(value)),
-    listen: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-};
 
 /**
  * One artwork open in the editor, with no React in it. `state` is what the

@@ -3,6 +3,9 @@ import {packColor, unpackColor} from './bitmap';
 /** The two greys of the checkerboard. Neither is white, which is often painted. */
 export const CHECKER_LEVELS = [234, 212];
 
+/** The least size of a square on the screen. */
+export const CHECKER_POINTS = 6;
+
 /** The bitmap laid over a checkerboard whose squares are whole cells. */
 export const onChecker = ({width, height, pixels}, square) => {
   const flat = pixels.slice();

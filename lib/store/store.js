@@ -5,6 +5,7 @@ import {createArtworks} from './artworks';
 import {readFormat} from './format';
 import {createOpenDrawings} from './open-drawings';
 import {recover} from './recovery';
+import {createSignal} from './signal';
 import {createTables} from './tables';
 
 const SETTINGS_KEY = 'settings';
@@ -22,15 +23,13 @@ const newestFirst = (a, b) => {
  * Status: loading, elsewhere (another tab has the data), newer, failed, ready.
  */
 export const createStore = ({disk, png, reportEvent}) => {
-  const listeners = new Set();
+  const {emit: notify, listen: subscribe} = createSignal();
   const tables = createTables(disk.records);
   const files = createArtworkFiles(disk.files, png);
   let status = 'loading';
   let settings = restoreSettings(null);
   let sorted = {};
   let queue = Promise.resolve();
-
-  const notify = () => listeners.forEach((listener) => listener());
 
   const setStatus = (next) => {
     status = next;
@@ -105,10 +104,7 @@ export const createStore = ({disk, png, reportEvent}) => {
     open: () =>
       enqueue(load, 'open-failed').then(setStatus, () => setStatus('failed')),
     status: () => status,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     settings: () => settings,
     updateSettings,

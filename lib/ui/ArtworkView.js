@@ -6,8 +6,8 @@ import {useThumbnail} from './use-thumbnail';
 
 /** A stored artwork as it now is, or the fallback bitmap if there is none. */
 const ArtworkView = ({id, fallback, ...rest}) => {
-  const bitmap = useThumbnail(id);
-  return <CrispArt bitmap={bitmap === null ? fallback : bitmap} {...rest} />;
+  const bitmap = useThumbnail(id, fallback);
+  return <CrispArt bitmap={bitmap} {...rest} />;
 };
 
 ArtworkView.propTypes = {

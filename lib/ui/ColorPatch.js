@@ -3,18 +3,14 @@ import {View} from 'react-native';
 
 import {createBitmap} from '../pixels/bitmap';
 import CrispArt from './CrispArt';
+import {remembered} from './remembered';
 import {layout} from './theme';
 
 const styles = {
   patch: {overflow: 'hidden', pointerEvents: 'none'},
 };
 
-const blanks = new Map();
-
-const blankOf = (side) => {
-  if (!blanks.has(side)) blanks.set(side, createBitmap(side, side));
-  return blanks.get(side);
-};
+const blankOf = remembered((side) => createBitmap(side, side));
 
 /** A square of checkerboard, to show a colour's transparency over. */
 const ColorPatch = ({size, color, children}) => (

@@ -7,13 +7,12 @@ import NearestImage from '../paint/NearestImage';
 import {encodePng} from '../paint/png';
 import {useSkiaImage} from '../paint/use-skia-image';
 import {scaleNearest} from '../pixels/bitmap';
-import {onChecker} from '../pixels/checker';
+import {CHECKER_POINTS, onChecker} from '../pixels/checker';
 import {displaySize} from '../pixels/display-size';
 
 // A browser allows 16 Skia canvases, so only the few large pictures get one.
 // The rest are PNGs enlarged to exact device pixels, since Image would smooth.
 const LARGEST_PNG_POINTS = 256;
-const CHECKER_POINTS = 6;
 
 const styles = {
   box: {pointerEvents: 'none'},

@@ -4,6 +4,7 @@ import {ICONS} from '../../assets/art/icons';
 import {PALETTE} from '../../assets/art/palette';
 import {createBitmap} from '../pixels/bitmap';
 import {parseSprite, stamp} from '../pixels/sprite';
+import {remembered} from './remembered';
 
 const DRAWINGS = {...ICONS, ...DECOR, ...GLYPHS};
 const MOTIF_COLOR = 'rgba(112, 160, 175, 0.26)';
@@ -22,18 +23,9 @@ const sprinkle = (text) => {
   return bitmap;
 };
 
-const made = new Map();
-
 /** A slot's default art, or a glyph, outlined in the given ink. */
-export const builtInArt = (name, ink) => {
-  const key = `${name}:${ink}`;
-  if (!made.has(key)) {
-    made.set(
-      key,
-      name in MOTIFS
-        ? sprinkle(MOTIFS[name])
-        : parseSprite(DRAWINGS[name], {...PALETTE, k: ink}),
-    );
-  }
-  return made.get(key);
-};
+export const builtInArt = remembered((name, ink) =>
+  name in MOTIFS
+    ? sprinkle(MOTIFS[name])
+    : parseSprite(DRAWINGS[name], {...PALETTE, k: ink}),
+);

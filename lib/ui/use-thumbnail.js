@@ -7,10 +7,10 @@ import {useArtwork, useStore} from './store-context';
 const loaded = lru(200);
 
 /**
- * An artwork's pixels for display: undefined while they load, and null if
- * there is no such artwork or it cannot be read.
+ * An artwork's pixels for display: undefined while they load, and the
+ * fallback if there is no such artwork or it cannot be read.
  */
-export const useThumbnail = (id) => {
+export const useThumbnail = (id, fallback) => {
   const store = useStore();
   const artwork = useArtwork(id);
   const key = artwork && !artwork.damaged ? `${id}:${artwork.revision}` : null;
@@ -36,7 +36,8 @@ export const useThumbnail = (id) => {
     };
   }, [store, id, key]);
 
-  if (!key) return null;
+  if (!key) return fallback;
   // The previous revision stays up until the new one has loaded.
-  return loaded.get(key) ?? (last.id === id ? last.bitmap : undefined);
+  const bitmap = loaded.get(key) ?? (last.id === id ? last.bitmap : undefined);
+  return bitmap === null ? fallback : bitmap;
 };

@@ -25,12 +25,6 @@ const useSeconds = () => {
   return clock;
 };
 
-// Undefined while it loads. What is inside a Canvas cannot reach the store.
-const useArt = (artworkId, builtIn) => {
-  const bitmap = useThumbnail(artworkId);
-  return bitmap === null ? builtIn : bitmap;
-};
-
 /** A scene in motion. Each template has one role. */
 const Stage = ({
   scene: {templateKey, backgroundArtworkId},
@@ -39,11 +33,12 @@ const Stage = ({
 }) => {
   const clock = useSeconds();
   const screen = {...size, density: useWindowDimensions().scale};
-  const background = useArt(
+  // Read here, because what is inside a Canvas cannot reach the store.
+  const background = useThumbnail(
     backgroundArtworkId,
     builtInBackground(templateKey),
   );
-  const actor = useArt(role.artworkId, builtInActor(role.roleKey));
+  const actor = useThumbnail(role.artworkId, builtInActor(role.roleKey));
   return (
     <Canvas style={size} colorSpace="srgb">
       {background && (

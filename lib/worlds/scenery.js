@@ -2,6 +2,7 @@ import {ACTORS} from '../../assets/art/worlds/actors';
 import {PALETTE} from '../../assets/art/palette';
 import {scatter} from '../pixels/scatter';
 import {parseSprite} from '../pixels/sprite';
+import {remembered} from '../ui/remembered';
 import {createBrush} from './brush';
 
 export const SCENERY_SIZE = {width: 160, height: 120};
@@ -140,14 +141,6 @@ const PAINTERS = {
     );
     [84, 68, 50, 33, 14].forEach((y) => prop('bubble', 116 + (y % 4), y));
   },
-};
-
-const remembered = (make) => {
-  const made = {};
-  return (key) => {
-    made[key] ??= make(key);
-    return made[key];
-  };
 };
 
 export const builtInBackground = remembered((templateKey) => {
